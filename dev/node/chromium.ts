@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const MACOS_EXECUTABLES = [
+    '/Applications/Chromium.app/Contents/MacOS/Chromium',
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+function findChromium(): string {
+    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const candidates = directories.flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    );
+    const executablePath =
+        process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_EXECUTABLES].find(existsSync);
+    if (!executablePath)
+        throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
+    return executablePath;
+}
+
+/** Launches the system's Chromium, so that no browser is downloaded. */
+export function getChromiumLaunchOptions(extraArguments: readonly string[] = []): LaunchOptions {
+    return { executablePath: findChromium(), args: ['--disable-quic', ...extraArguments] };
+}

@@ -1,0 +1,24 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { SqlConnection } from '@/platform/storage';
+import { createWasmSqlConnection } from '../standIns/wasmSqlConnection';
+
+type InitializeSqlite = (options: object) => Promise<Sqlite3Static>;
+
+let sqlitePromise: Promise<Sqlite3Static> | undefined;
+
+/** The package is ESM only, which Jest's `require` cannot load and Node's own can. */
+export function loadSqlite(): Promise<Sqlite3Static> {
+    if (!sqlitePromise) {
+        const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
+        const { default: initializeSqlite } = nodeRequire('@sqlite.org/sqlite-wasm') as {
+            default: InitializeSqlite;
+        };
+        sqlitePromise = initializeSqlite({ print: () => undefined, printErr: () => undefined });
+    }
+    return sqlitePromise;
+}
+
+export async function openMemoryConnection(): Promise<SqlConnection> {
+    const sqlite = await loadSqlite();
+    return createWasmSqlConnection(new sqlite.oo1.DB(':memory:'));
+}
