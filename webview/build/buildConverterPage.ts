@@ -1,0 +1,1 @@
+export async function buildConverterPage(): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function buildReaderPage(): Promise<void> {}
