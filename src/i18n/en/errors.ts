@@ -1,0 +1,32 @@
+import type { ErrorCode } from '@/domain/errors';
+
+export const errors = {
+    unknown: 'Something went wrong. Try again.',
+    storageFull: 'Storage is full. Free some space and try again.',
+    databaseUnavailable: 'Your books and notes are untouched. Try again, or restart your device.',
+    databaseTooNew:
+        'Your library was saved by a newer version of Inkleaf. Update the app to open it.',
+    fileEmpty: 'This file is empty',
+    fileDamaged: 'This file is damaged or incomplete',
+    fileMissing: 'Import file to read',
+    fileUnreadable: 'This file couldn’t be read from its source',
+    fileTooLarge: 'Files over 2 GB can’t be added',
+    formatUnsupported: 'Format not supported',
+    formatLimitExceeded: 'This file is too large for its format',
+    drmProtected: 'This book is protected by DRM',
+    passwordProtected: 'Password-protected file not supported',
+    passwordRequired: 'This PDF needs its password',
+    passwordIncorrect: 'That password didn’t work',
+    archiveProtected: 'Protected archive not supported',
+    archiveLimitExceeded: 'This archive is too large to unpack',
+    conversionFailed: 'This file couldn’t be prepared for reading',
+    cancelled: 'Cancelled',
+    nameInvalid: 'That name is empty or too long',
+    tagExists: 'You already have a tag with this name',
+    noteTooLong: 'A note can have up to 2,000 characters',
+    offline: 'No connection',
+    downloadFailed: 'Download failed, try again',
+    backupDamaged: 'This isn’t a complete Inkleaf backup. Nothing was changed.',
+    backupTooNew: 'This backup is from a newer version of Inkleaf. Update the app to restore it.',
+    speechFailed: 'The voice couldn’t read this. Try another voice.',
+} as const satisfies Record<ErrorCode, string>;
