@@ -1,0 +1,1 @@
+export type ArchiveServices = Record<never, never>;

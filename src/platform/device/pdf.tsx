@@ -1,0 +1,5 @@
+import type { PdfServices } from '../pdf';
+
+export function createDevicePdfServices(): PdfServices {
+    return {};
+}

@@ -1,0 +1,6 @@
+import type { SyncServices } from '../sync';
+import type { FileStore } from '../storage';
+
+export function createDeviceSyncServices(_files: FileStore): SyncServices {
+    return {};
+}

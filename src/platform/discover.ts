@@ -1,0 +1,1 @@
+export type DiscoverServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImportSourceServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PdfServices = Record<never, never>;

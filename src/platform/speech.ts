@@ -1,0 +1,1 @@
+export type SpeechServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TransferServices = Record<never, never>;
