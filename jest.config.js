@@ -16,5 +16,12 @@ module.exports = {
             testEnvironment: 'node',
             transformIgnorePatterns: ['/node_modules/(?!(approx-string-match|foliate-js|expo)/)'],
         },
+        {
+            displayName: 'components',
+            preset: 'jest-expo/ios',
+            roots,
+            moduleNameMapper,
+            testMatch: ['**/*.test.tsx'],
+        },
     ],
 };

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { useAppTheme } from '@/theme/theme';
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenProps {
+    readonly title: string;
+    readonly subtitle?: string;
+    /** A pushed screen has a back button and a smaller title than a tab. */
+    readonly hasBackButton?: boolean;
+    readonly actions?: ReactNode;
+    /** Pass the same value to `useContentPadding`, so that the header and the content align. */
+    readonly maxWidth?: number;
+    readonly children: ReactNode;
+}
+
+/** The header above content that scrolls by itself, such as a list padded by `useContentPadding`. */
+export function Screen({
+    title,
+    subtitle,
+    hasBackButton = false,
+    actions,
+    maxWidth,
+    children,
+}: ScreenProps) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { spacing } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const { paddingHorizontal } = useContentPadding(maxWidth);
+    return (
+        <Box flex={1} backgroundColor="background">
+            <Box
+                flexDirection="row"
+                alignItems="center"
+                gap="xs"
+                paddingBottom="ms"
+                style={{
+                    paddingHorizontal,
+                    paddingTop: Math.max(insets.top, spacing.s) + spacing.s,
+                }}
+            >
+                {hasBackButton && (
+                    <IconButton
+                        icon={ChevronLeft}
+                        iconSize={26}
+                        accessibilityLabel={t('back')}
+                        onPress={() => navigation.goBack()}
+                        style={{ marginLeft: -spacing.ms }}
+                    />
+                )}
+                <Box flex={1} minHeight={44} justifyContent="center">
+                    <Text
+                        role="heading"
+                        variant={hasBackButton ? 'subheader' : 'header'}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                    >
+                        {title}
+                    </Text>
+                    {subtitle ? (
+                        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </Box>
+                {actions}
+            </Box>
+            <Box flex={1}>{children}</Box>
+        </Box>
+    );
+}
+
+/** A `Screen` whose children are a padded, scrolling column. */
+export function ScrollScreen({ children, ...props }: ScreenProps) {
+    const { spacing } = useAppTheme();
+    const padding = useContentPadding(props.maxWidth);
+    return (
+        <Screen {...props}>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                automaticallyAdjustKeyboardInsets
+                contentContainerStyle={[
+                    padding,
+                    { flexGrow: 1, paddingTop: spacing.xs, gap: spacing.l },
+                ]}
+            >
+                {children}
+            </ScrollView>
+        </Screen>
+    );
+}

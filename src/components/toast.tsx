@@ -1,0 +1,100 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { describeError } from '@/i18n/i18n';
+import { FLOATING_SHADOW } from '@/theme/theme';
+import { Box } from './Box';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+    success: { icon: Check, color: 'success' },
+    info: { icon: Info, color: 'secondary' },
+    error: { icon: CircleAlert, color: 'error' },
+} as const;
+
+interface ToastOptions {
+    readonly tone?: keyof typeof TONES;
+    /** For example Undo. A toast with an action stays longer. */
+    readonly action?: { readonly label: string; onPress(): void };
+}
+
+export function showToast(title: string, options: ToastOptions = {}): void {
+    Toast.show({ text1: title, props: options, visibilityTime: options.action ? 6000 : 3500 });
+    AccessibilityInfo.announceForAccessibility(title);
+}
+
+/** Shows a failed action to the user. Suits `promise.catch(showErrorToast)`. */
+export function showErrorToast(error: unknown): void {
+    showToast(describeError(error), { tone: 'error' });
+}
+
+function ToastCard({
+    text1,
+    isVisible,
+    hide,
+    props: { tone = 'success', action },
+}: ToastConfigParams<ToastOptions>) {
+    return (
+        <Card
+            aria-hidden={!isVisible}
+            pointerEvents={isVisible ? 'auto' : 'none'}
+            flexDirection="row"
+            alignItems="center"
+            gap="ms"
+            width="92%"
+            maxWidth={480}
+            minHeight={60}
+            paddingHorizontal="ms"
+            paddingVertical="s"
+            borderRadius="xl"
+            borderColor="track"
+            style={{ boxShadow: FLOATING_SHADOW }}
+        >
+            <Box
+                width={36}
+                height={36}
+                borderRadius="full"
+                backgroundColor="inset"
+                alignItems="center"
+                justifyContent="center"
+            >
+                <Icon {...TONES[tone]} size={19} strokeWidth={2.2} />
+            </Box>
+            <Text variant="label" numberOfLines={3} style={{ flex: 1 }}>
+                {text1}
+            </Text>
+            {action && (
+                <Button
+                    variant="text"
+                    label={action.label}
+                    onPress={() => {
+                        hide();
+                        action.onPress();
+                    }}
+                />
+            )}
+        </Card>
+    );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: (params) => <ToastCard {...params} /> };
+
+/** Clears the tab bar and the add button above it. */
+const BOTTOM_OFFSET = 148;
+
+export function ToastHost() {
+    const insets = useSafeAreaInsets();
+    return (
+        <Toast
+            config={TOAST_CONFIG}
+            position="bottom"
+            bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        />
+    );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function BrowserScreen() {
+    return (
+        <Screen title="Browser" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

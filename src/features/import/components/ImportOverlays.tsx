@@ -1,0 +1,3 @@
+export function ImportOverlays() {
+    return null;
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function ReaderScreen() {
+    return (
+        <Screen title="Reader" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

@@ -1,0 +1,5 @@
+import type { TextViewProps } from '../bookView';
+
+export function TextView(_props: TextViewProps) {
+    return null;
+}

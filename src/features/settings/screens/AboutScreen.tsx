@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function AboutScreen() {
+    return (
+        <Screen title="About" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function LicensesScreen() {
+    return (
+        <Screen title="Licenses" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function SettingsScreen() {
+    return (
+        <Screen title="Settings" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function StorageScreen() {
+    return (
+        <Screen title="Storage" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

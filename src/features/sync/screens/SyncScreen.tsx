@@ -1,0 +1,9 @@
+import { Screen } from '@/components/Screen';
+
+export function SyncScreen() {
+    return (
+        <Screen title="Sync" hasBackButton>
+            {null}
+        </Screen>
+    );
+}

@@ -1,0 +1,3 @@
+export function BookLinkHandler() {
+    return null;
+}
