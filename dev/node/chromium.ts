@@ -9,7 +9,7 @@ const MACOS_EXECUTABLES = [
 ];
 
 function findChromium(): string {
-    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = directories.flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
     );

@@ -1,0 +1,1 @@
+export async function startMockArchive(_previewPort: number): Promise<void> {}

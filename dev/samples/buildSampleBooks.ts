@@ -1,0 +1,1 @@
+export async function buildSampleBooks(_outputDirectory: string): Promise<void> {}

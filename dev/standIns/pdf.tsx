@@ -1,0 +1,5 @@
+import type { PdfServices } from '@/platform/pdf';
+
+export function createPreviewPdfServices(): PdfServices {
+    return {};
+}

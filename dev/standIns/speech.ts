@@ -1,0 +1,6 @@
+import type { SpeechServices } from '@/platform/speech';
+import type { PreviewEnvironment } from '../preview/previewEnvironment';
+
+export function createPreviewSpeechServices(_environment: PreviewEnvironment): SpeechServices {
+    return {};
+}

@@ -1,0 +1,1 @@
+export async function startTransferRelay(_previewPort: number): Promise<void> {}
