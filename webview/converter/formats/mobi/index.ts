@@ -1,0 +1,47 @@
+import { unzlibSync } from 'fflate';
+import { MOBI } from 'foliate-js/mobi.js';
+import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
+import { getCollapsedText, parseHtml } from '../reflowable/markup';
+import { assertReadableMobi } from './header';
+import { openKf8 } from './kf8';
+import { openMobi6 } from './mobi6';
+import type { OpenBook } from '../../sourceBook';
+import type { BookMetadata } from '@/domain/metadata';
+import type { MobiBook, RecordSource } from 'foliate-js/mobi.js';
+
+function readMetadata({ metadata }: MobiBook): BookMetadata {
+    const description = (metadata.description ?? '').replace(/<\/p>|<br/gi, ' $&');
+    return {
+        title: metadata.title.trim() || undefined,
+        // calibre writes "Unknown" where a book has no author.
+        author: metadata.author?.filter((name) => name !== 'Unknown').join(' & ') || undefined,
+        description: getCollapsedText(parseHtml(description).body),
+        subjects: metadata.subject,
+        language: [metadata.language].flat()[0] ?? undefined,
+    };
+}
+
+/** Serves records from memory. Reading each from a Blob would cost a call to another process. */
+function createRecordSource({ buffer, byteOffset, length }: Uint8Array<ArrayBuffer>): RecordSource {
+    return {
+        slice: (start, end = length) => ({
+            arrayBuffer: async () => buffer.slice(byteOffset + start, byteOffset + end),
+        }),
+    };
+}
+
+export const openBook: OpenBook = async ({ file }) => {
+    const bytes = await file.readAll(MAX_ILLUSTRATED_FILE_SIZE);
+    assertReadableMobi(bytes);
+    const records = createRecordSource(bytes);
+    const mobi = new MOBI({ unzlib: unzlibSync });
+    const book = await mobi.open(records);
+    const content = 'loadFlow' in book ? openKf8(mobi, book, records) : await openMobi6(mobi, book);
+    return {
+        ...content,
+        metadata: readMetadata(book),
+        // A missing or damaged record costs only that picture.
+        loadCover: async () => (await book.getCover().catch(() => null)) ?? null,
+        loadResource: async (path) => content.loadResource?.(path).catch(() => null) ?? null,
+    };
+};

@@ -1,0 +1,53 @@
+import { convertToc, getSectionPath } from './sections';
+import type { SourceBook } from '../../sourceBook';
+import type { MOBI, MobiBook } from 'foliate-js/mobi.js';
+
+/** In bytes. Only a section this small is checked for having no content. */
+const MAX_BLANK_SECTION_SIZE = 512;
+
+/** Page breaks at either end of the text, and doubled ones, leave blank sections. */
+async function listContentSections(book: MobiBook): Promise<number[]> {
+    const indexes: number[] = [];
+    for (const [index, { size = 0, createDocument }] of book.sections.entries()) {
+        const body = size <= MAX_BLANK_SECTION_SIZE ? (await createDocument?.())?.body : undefined;
+        if (!body || body.textContent.trim() || body.querySelector('img')) indexes.push(index);
+    }
+    return indexes;
+}
+
+/** MOBI 6 is one HTML text, whose links are byte offsets and whose images are record numbers. */
+export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<SourceBook, 'metadata'>> {
+    const sectionIndexes = await listContentSections(book);
+
+    function convertHref(href: string): string {
+        const [targetIndex, elementId] = book.splitTOCHref(href);
+        const sectionIndex = sectionIndexes.find((index) => index >= targetIndex) ?? targetIndex;
+        return `${getSectionPath(sectionIndex)}#${elementId}`;
+    }
+
+    async function loadSection(index: number): Promise<Document | string> {
+        const document = await book.sections[index]?.createDocument?.();
+        if (!document) return '';
+        for (const link of document.querySelectorAll('a[filepos]')) {
+            link.setAttribute('href', convertHref(`filepos:${link.getAttribute('filepos')}`));
+        }
+        for (const image of document.querySelectorAll('img[recindex]')) {
+            image.setAttribute('src', String(Number(image.getAttribute('recindex'))));
+        }
+        // In MOBI 6 these attributes are a paragraph's indent and top margin.
+        for (const block of document.querySelectorAll('p, div, blockquote')) {
+            block.removeAttribute('width');
+            block.removeAttribute('height');
+        }
+        return document;
+    }
+
+    return {
+        toc: convertToc(book.toc, convertHref),
+        chapters: sectionIndexes.map((index) => ({
+            path: getSectionPath(index),
+            loadHtml: () => loadSection(index),
+        })),
+        loadResource: async (path) => new Blob([await mobi.loadResource(Number(path) - 1)]),
+    };
+}

@@ -1,0 +1,96 @@
+const WIDE_CHARACTERS = /[\u2e80-\ud7af\uff00-\uff60]/g;
+const UNSPACED_SCRIPT = /[\u2e80-\u9fff\uff00-\uffef]/;
+const SENTENCE_END = /[.!?…:;"”’»)。！？」』：]$/;
+const LIST_ITEM_OR_DIALOGUE = /^(?:[-*+•·—–]\s|\(?(?:\d{1,3}|[a-z])[.)]\s|[「『])/;
+const SAMPLE_LINE_COUNT = 5000;
+const MIN_WRAP_WIDTH = 50;
+const MAX_WRAP_WIDTH = 135;
+const MAX_VERSE_WIDTH = 72;
+
+export interface Paragraph {
+    readonly text: string;
+    /** Paragraphs with no blank line between them have the same `blockIndex`. */
+    readonly blockIndex: number;
+}
+
+/** In columns of a fixed-width font, where a CJK character takes two. */
+function measureWidth(line: string): number {
+    return line.length + (line.match(WIDE_CHARACTERS)?.length ?? 0);
+}
+
+function measureIndent(line: string): number {
+    return line.length - line.trimStart().length;
+}
+
+/** Returns the column at which the text was hard-wrapped, or null if it was not. */
+function detectWrapWidth(lines: readonly string[]): number | null {
+    const step = Math.ceil(lines.length / SAMPLE_LINE_COUNT) | 1;
+    const sample = lines.filter((line, index) => index % step === 0 && line !== '');
+    const widths = sample.map(measureWidth).sort((first, second) => first - second);
+    const wrapWidth = widths[Math.floor(widths.length * 0.9)] ?? 0;
+    if (wrapWidth < MIN_WRAP_WIDTH || wrapWidth > MAX_WRAP_WIDTH) return null;
+
+    const fullLines = sample.filter(
+        (line) => Math.abs(measureWidth(line) - wrapWidth) <= wrapWidth * 0.15,
+    );
+    const midSentenceCount = fullLines.filter((line) => !SENTENCE_END.test(line)).length;
+    // In verse, even a line that continues a sentence starts with a capital.
+    const isVerse = sample.filter((line) => /^\s*\p{Lu}/u.test(line)).length > sample.length * 0.9;
+    const isWrapped =
+        fullLines.length >= sample.length * 0.25 && midSentenceCount >= fullLines.length * 0.5;
+    return isWrapped && !isVerse ? wrapWidth : null;
+}
+
+function isContinuation(previousLine: string, line: string, wrapWidth: number): boolean {
+    const text = line.trimStart();
+    const previousWidth = measureWidth(previousLine);
+    const isAfterListItem = LIST_ITEM_OR_DIALOGUE.test(previousLine.trimStart());
+    if (
+        LIST_ITEM_OR_DIALOGUE.test(text) &&
+        (isAfterListItem || SENTENCE_END.test(previousLine) || /^[-*+•]/.test(text))
+    ) {
+        return false;
+    }
+    if (/^\p{Ll}/u.test(text)) return previousWidth > wrapWidth * 0.6;
+    if (measureIndent(line) > measureIndent(previousLine) && !isAfterListItem) return false;
+    // A line was wrapped only if the next word would not have fitted on it.
+    const firstWordLength = UNSPACED_SCRIPT.test(text.charAt(0)) ? 2 : text.search(/\s|$/);
+    return previousWidth + 1 + firstWordLength > wrapWidth * 0.88;
+}
+
+function getJoinSeparator(previousLine: string, text: string): string {
+    const isUnspaced = UNSPACED_SCRIPT.test(previousLine.slice(-1) + text.charAt(0));
+    return isUnspaced || /\p{L}-$/u.test(previousLine.slice(-2)) ? '' : ' ';
+}
+
+/** Splits `text` into paragraphs. Hard-wrapped lines are joined; any other line is a paragraph. */
+export function parseParagraphs(text: string): Paragraph[] {
+    const lines = text.split(/\r*\n|[\r\f\u0085\u2028\u2029]/).map((line) => line.trimEnd());
+    const wrapWidth = detectWrapWidth(lines);
+    const paragraphs: { text: string; blockIndex: number }[] = [];
+    let blockIndex = 0;
+    let previousLine = '';
+    for (const line of lines) {
+        const paragraph = paragraphs.at(-1);
+        const lineText = line.trimStart();
+        if (line === '') {
+            blockIndex += 1;
+        } else if (
+            paragraph &&
+            previousLine &&
+            wrapWidth &&
+            isContinuation(previousLine, line, wrapWidth)
+        ) {
+            paragraph.text += getJoinSeparator(previousLine, lineText) + lineText;
+        } else {
+            paragraphs.push({ text: lineText, blockIndex });
+        }
+        previousLine = line;
+    }
+    return paragraphs;
+}
+
+/** Whether the lines of one block are short enough to be a stanza, an address or a list. */
+export function isLineBlock(lines: readonly string[]): boolean {
+    return lines.every((line) => measureWidth(line) <= MAX_VERSE_WIDTH);
+}

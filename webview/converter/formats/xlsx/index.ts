@@ -1,0 +1,46 @@
+import { AppError } from '@/domain/errors';
+import { escapeHtml } from '../reflowable/escapeHtml';
+import { MAX_SHEET_PART_SIZE } from '../reflowable/limits';
+import { memoize } from '../reflowable/memoize';
+import { getRelationshipId, openOfficePackage } from '../reflowable/officePackage';
+import { parseCellFormats } from './cellFormats';
+import { isTrue, parseSharedStrings, parseSheet } from './parseSheet';
+import { renderSheet } from './renderSheet';
+import type { OpenBook, SourceChapter } from '../../sourceBook';
+import type { Workbook } from './parseSheet';
+
+export const openBook: OpenBook = async (context) => {
+    const { mainPath, metadata, readText, readXml, readRelationships } = await openOfficePackage(
+        context,
+        MAX_SHEET_PART_SIZE,
+    );
+    const root = await readXml(mainPath);
+    const relationships = await readRelationships(mainPath);
+
+    async function parsePart(type: string, parse: (xml: string) => string[]): Promise<string[]> {
+        const path = relationships.find((relationship) => relationship.type === type)?.target;
+        return path ? parse(await readText(path)) : [];
+    }
+
+    const loadWorkbook = memoize(async (): Promise<Workbook> => ({
+        sharedStrings: await parsePart('sharedStrings', parseSharedStrings),
+        cellFormats: await parsePart('styles', parseCellFormats),
+        isDate1904: isTrue(root.querySelector('workbookPr')?.getAttribute('date1904')),
+    }));
+
+    const visibleSheets = root.querySelectorAll(
+        'sheets > sheet:not([state="hidden"], [state="veryHidden"])',
+    );
+    const chapters = Array.from(visibleSheets).flatMap((sheet, index): SourceChapter[] => {
+        const path = relationships.find(({ id }) => id === getRelationshipId(sheet, 'id'))?.target;
+        if (!path) return [];
+        const label = sheet.getAttribute('name') ?? '';
+        const loadHtml = async () => {
+            const xml = await readText(path);
+            return `<h2>${escapeHtml(label)}</h2>${renderSheet(parseSheet(xml, await loadWorkbook()))}`;
+        };
+        return [{ path: `sheet-${index}.html`, label, loadHtml }];
+    });
+    if (chapters.length === 0) throw new AppError('fileDamaged', `${mainPath} lists no sheet`);
+    return { metadata, chapters, toc: [] };
+};
