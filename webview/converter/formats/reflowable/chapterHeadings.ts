@@ -15,7 +15,8 @@ const NUMBER_WORDS =
     '(?:the )?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th|last)|' +
     '(?:\\p{L}+дцать )?(?:перв|втор|трет|четв[её]рт|пят|шест|седьм|восьм|девят|десят|\\p{L}+дцат)' +
     '(?:ая|ья|ый|ой|ий)|premi(?:er|ère)|\\p{L}+ième|primero|primeiro|primo';
-const NUMBER = `(?:\\p{Nd}+|[ivxlc]+|${NUMBER_WORDS})(?![\\p{L}\\p{Nd}])`;
+const ROMAN_NUMBER = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
+const NUMBER = `(?:\\p{Nd}+|${ROMAN_NUMBER}|${NUMBER_WORDS})(?![\\p{L}\\p{Nd}])`;
 const CJK_NUMBER = '[\\d０-９零〇一二两兩三四五六七八九十百千万]+';
 const CJK_TITLE = '(?:[\\s:：、.·].*|[^。，！？]{0,20})$';
 
@@ -47,7 +48,6 @@ function matchesHeading(patterns: readonly RegExp[], text: string): boolean {
 }
 
 function getNamedHeadingLevel(text: string): HeadingLevel | undefined {
-    if (/^\p{Ll}/u.test(text)) return undefined;
     if (matchesHeading(PART_PATTERNS, text)) return 1;
     return matchesHeading(CHAPTER_PATTERNS, text) ? 2 : undefined;
 }
@@ -60,6 +60,7 @@ function findMatches(
     paragraphs.forEach((paragraph, index) => {
         if (paragraph.length > MAX_HEADING_LENGTH) return;
         const text = paragraph.trim();
+        if (/^\p{Ll}/u.test(text)) return;
         const level = SECTION_NAME.test(text) ? 2 : getLevel(text);
         if (level) levels.set(index, level);
     });
