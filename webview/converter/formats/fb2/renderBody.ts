@@ -58,6 +58,7 @@ function renderTitle(title: Element, state: RenderState): string {
     const html = (paragraphs.length > 0 ? paragraphs : [title])
         .map((line) => renderChildren(line, state))
         .join(' <br>');
+    if (!html.trim()) return '';
     const parentName = title.parentElement?.localName;
     // The titles of poems and notes are not headings, so that they stay out of the contents.
     if (parentName !== 'body' && (parentName !== 'section' || state.isInNotes)) {

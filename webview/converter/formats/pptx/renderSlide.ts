@@ -54,9 +54,11 @@ async function renderShape(
     const table = shape.querySelector('tbl');
     if (table) return renderTable(table, relationships);
     const chartPath = findTarget('chart', 'id');
-    if (chartPath) return renderChart(await officePackage.readXml(chartPath));
+    if (officePackage.hasPart(chartPath))
+        return renderChart(await officePackage.readXml(chartPath));
     const diagramPath = findTarget('relIds', 'dm');
-    if (diagramPath) return renderParagraphs(await officePackage.readXml(diagramPath), [], true);
+    if (officePackage.hasPart(diagramPath))
+        return renderParagraphs(await officePackage.readXml(diagramPath), [], true);
 
     const imagePath = shape.localName === 'pic' ? findTarget('blip', 'embed') : undefined;
     if (imagePath) {
@@ -71,7 +73,7 @@ async function renderSpeakerNotes(
     officePackage: OfficePackage,
 ): Promise<string> {
     const path = relationships.find(({ type }) => type === 'notesSlide')?.target;
-    if (!path) return '';
+    if (!officePackage.hasPart(path)) return '';
     const shape = (await officePackage.readXml(path))
         .querySelector('ph[type="body"]')
         ?.closest('sp');

@@ -17,7 +17,9 @@ const RUN_FORMATS = [
 function renderRun(run: Element, relationships: readonly Relationship[]): string {
     if (run.localName === 'br') return ' <br>';
     const [properties] = findChildren(run, 'rPr');
-    let html = escapeHtml(findChildren(run, 't')[0]?.textContent ?? '');
+    let html = escapeHtml(
+        Array.from(run.querySelectorAll('t'), (text) => text.textContent).join(''),
+    );
     if (!html) return '';
     for (const [tag, selector] of RUN_FORMATS) {
         if (properties?.matches(selector)) html = `<${tag}>${html}</${tag}>`;

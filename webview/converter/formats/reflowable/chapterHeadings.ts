@@ -104,6 +104,11 @@ export function findChapterHeadings(paragraphs: readonly string[]): Map<number, 
             paragraphs,
             (text) => getNamedHeadingLevel(text) ?? (pattern.test(text) ? 2 : undefined),
         );
+        // A match with one paragraph under it is a note's number or a speaker's name.
+        for (const [index, level] of [...headings]) {
+            if (level === 2 && (headings.has(index + 2) || index + 2 >= paragraphs.length))
+                headings.delete(index);
+        }
         const headingCount = countNumbered(headings);
         // Denser matches are speakers in a play or values in a list.
         if (headingCount >= 2 && headingCount * 5 <= paragraphs.length) return headings;

@@ -17,6 +17,7 @@ export interface Relationship {
 export interface OfficePackage {
     readonly mainPath: string;
     readonly metadata: BookMetadata;
+    hasPart(path: string | undefined): path is string;
     readText(path: string): Promise<string>;
     readXml(path: string): Promise<Element>;
     readRelationships(path: string): Promise<Relationship[]>;
@@ -65,6 +66,7 @@ export async function openOfficePackage(
         ),
     );
     const findEntry = (path: string) => entries.get(path.toLowerCase());
+    const hasPart = (path: string | undefined): path is string => !!path && !!findEntry(path);
 
     async function readText(path: string): Promise<string> {
         const entry = findEntry(path);
@@ -79,7 +81,7 @@ export async function openOfficePackage(
 
     async function readRelationships(path: string): Promise<Relationship[]> {
         const relationshipsPath = path.replace(/[^/]*$/, '_rels/$&.rels');
-        if (!findEntry(relationshipsPath)) return [];
+        if (!hasPart(relationshipsPath)) return [];
         const { children } = await readXml(relationshipsPath);
         return Array.from(children, (element) => parseRelationship(element, path));
     }
@@ -94,7 +96,6 @@ export async function openOfficePackage(
     const mainPath = relationships.find(({ type }) => type === 'officeDocument')?.target;
     if (!mainPath) throw new AppError('fileDamaged', 'The package has no officeDocument part');
     const corePath = relationships.find(({ type }) => type === 'core-properties')?.target;
-    const metadata =
-        corePath && findEntry(corePath) ? parseCoreProperties(await readXml(corePath)) : {};
-    return { mainPath, metadata, readText, readXml, readRelationships, loadResource };
+    const metadata = hasPart(corePath) ? parseCoreProperties(await readXml(corePath)) : {};
+    return { mainPath, metadata, hasPart, readText, readXml, readRelationships, loadResource };
 }

@@ -28,7 +28,7 @@ function selectChapterHeadings(body: HTMLElement): Element[] {
     let headings: Element[] = [];
     for (const selector of ['h1', 'h1, h2', 'h1, h2, h3']) {
         headings = Array.from(body.querySelectorAll(selector));
-        if (headings.length > 1 && textLength / headings.length < TARGET_CHAPTER_LENGTH) break;
+        if (headings.length > 2 && textLength / headings.length < TARGET_CHAPTER_LENGTH) break;
     }
     return headings;
 }
@@ -96,7 +96,8 @@ export function linkChapters(chapters: readonly { path: string; root: ParentNode
 /** Splits `document` into chapters at its headings. Its nodes are moved, not copied. */
 export function splitDocument(document: Document): SourceChapter[] {
     const { body } = document;
-    if (body.querySelectorAll('h1, h2, h3').length < 2) promoteChapterHeadings(body);
+    const minHeadingCount = 2 + body.textContent.length / MAX_CHAPTER_LENGTH;
+    if (body.querySelectorAll('h1, h2, h3').length < minHeadingCount) promoteChapterHeadings(body);
     const headings = selectChapterHeadings(body);
     headings.forEach(unwrapHeading);
 

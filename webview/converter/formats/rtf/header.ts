@@ -1,4 +1,4 @@
-import { findControlWord, findGroup, isControlWord } from './parseGroups';
+import { findControlWord, findGroup, isControlWord, joinText } from './parseGroups';
 import type { RtfNode } from './parseGroups';
 
 const SYMBOL_CHARSET = 2;
@@ -50,7 +50,7 @@ function readHeadingStyles(root: RtfNode[]): Map<number, number> {
     const levels = new Map<number, number>();
     for (const style of findGroup(root, 'stylesheet')?.filter((node) => Array.isArray(node)) ??
         []) {
-        const name = style.filter((node) => typeof node === 'string').join('');
+        const name = joinText(style);
         const level = /^\s*heading ([1-6])\b/i.exec(name)?.[1];
         const styleNumber = findControlWord(style, 's')?.parameter;
         if (level && styleNumber) levels.set(styleNumber, Number(level));

@@ -3,14 +3,14 @@ import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { getCollapsedText, parseHtml } from '../reflowable/markup';
 import { readHeader } from './header';
-import { findControlWord, findGroup, parseGroups } from './parseGroups';
+import { findControlWord, findGroup, joinText, parseGroups } from './parseGroups';
 import { renderRtf } from './renderRtf';
 import type { OpenBook } from '../../sourceBook';
 import type { RtfNode } from './parseGroups';
 
 function decodePicture(picture: RtfNode[] | undefined): Blob | null {
     if (!picture) return null;
-    const data = picture.filter((node) => typeof node === 'string').join('');
+    const data = joinText(picture);
     if (findControlWord(picture, 'bin')) return new Blob([fromByteString(data.trimStart())]);
     const hex = data.replace(/\s/g, '');
     const bytes = new Uint8Array(hex.length >> 1);

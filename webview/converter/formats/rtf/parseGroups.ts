@@ -36,6 +36,11 @@ export function findGroup(parent: readonly RtfNode[], destination: string): RtfN
         .find((group) => getDestination(group) === destination);
 }
 
+/** Returns the undecoded text that is directly in `group`. */
+export function joinText(group: readonly RtfNode[]): string {
+    return group.filter((node) => typeof node === 'string').join('');
+}
+
 function appendText(group: RtfNode[], text: string): void {
     const last = group.at(-1);
     if (typeof last === 'string') group[group.length - 1] = last + text;

@@ -2,7 +2,7 @@ import { fromByteString } from '../reflowable/byteString';
 import { escapeHtml } from '../reflowable/escapeHtml';
 import { applyControlWord, createDefaultFormatting } from './formatting';
 import { HtmlWriter } from './htmlWriter';
-import { findControlWord, findGroup, getDestination, isControlWord } from './parseGroups';
+import { findControlWord, findGroup, getDestination, isControlWord, joinText } from './parseGroups';
 import type { Formatting } from './formatting';
 import type { RtfHeader } from './header';
 import type { ControlWord, RtfNode } from './parseGroups';
@@ -10,7 +10,7 @@ import type { ControlWord, RtfNode } from './parseGroups';
 const SKIPPED_DESTINATION =
     /^(?:fonttbl|colortbl|stylesheet|info|(?:header|footer)[lrf]?|listtable|listoverridetable|nonshppict|shprslt|sp|pn|xe|tc|nonesttables|NeXTGraphic)$/;
 /** Destinations marked `\*` are skipped, except these, which hold content. */
-const CONTENT_DESTINATION = /^(?:shppict|shpinst|footnote|ud|do)$/;
+const CONTENT_DESTINATION = /^(?:shppict|shpinst|footnote|bkmkstart|ud|do)$/;
 
 const HTML_BY_CONTROL_WORD = new Map(
     Object.entries({
@@ -97,11 +97,9 @@ function renderNodes(
 }
 
 function findHyperlink(field: RtfNode[]): string | undefined {
-    const instruction = findGroup(field, 'fldinst')
-        ?.flat()
-        .filter((node) => typeof node === 'string')
-        .join('');
-    return /HYPERLINK\s+"([^"]+)"/.exec(instruction ?? '')?.[1];
+    const instruction = joinText(findGroup(field, 'fldinst')?.flat() ?? []);
+    const [, bookmarkSwitch, target] = /HYPERLINK\s+(\\l\s+)?"([^"]+)"/.exec(instruction) ?? [];
+    return bookmarkSwitch ? `#${target}` : target;
 }
 
 function renderFootnote(group: RtfNode[], formatting: Formatting, context: RenderContext): void {
@@ -128,6 +126,8 @@ function renderGroup(group: RtfNode[], formatting: Formatting, context: RenderCo
         appendHtml(`<img src="${path}">`, formatting, context);
     } else if (destination === 'footnote') {
         renderFootnote(group, formatting, context);
+    } else if (destination === 'bkmkstart') {
+        appendHtml(`<a id="${escapeHtml(joinText(group).trim())}"></a>`, formatting, context);
     } else if (destination === 'upr') {
         renderNodes(findGroup(group, 'ud') ?? [], formatting, context);
     } else {
