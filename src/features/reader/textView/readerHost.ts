@@ -1,0 +1,148 @@
+import {
+    createPageMessageSchema,
+    type AppMessage,
+    type PageMessage,
+} from '@webview/protocol/readerProtocol';
+import type { Core } from '@/core/core';
+import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
+import { MAX_SEGMENT_LENGTH } from '@/domain/content';
+import { compareLocators, type Locator } from '@/domain/locator';
+import { createSerialQueue } from '@/utils/serialQueue';
+import type { PaintedHighlight, TextViewHandle } from '../bookView';
+import { listUpdateMessages, toOutline, toSettings, type ReaderHostProps } from './hostMessages';
+import { createSegmentLoader } from './segmentLoader';
+
+/** The app's side of one load of the reader page. */
+export interface ReaderHost extends TextViewHandle {
+    /** Opens the book in the page, which has loaded and receives what `postMessage` is given. */
+    connect(postMessage: (message: string) => void): void;
+    receiveMessage(message: string): void;
+    /** Sends the page whatever differs from the previous props. */
+    setProps(props: ReaderHostProps): void;
+    /** The reading position, at which a new host reopens the book after a crash. */
+    getLocator(): Locator;
+}
+
+const pageMessageSchema = createPageMessageSchema();
+
+function listNearbyHighlights(
+    highlights: readonly PaintedHighlight[],
+    { chapterIndex, offset }: Locator,
+): PaintedHighlight[] {
+    const start = { chapterIndex, offset: offset - MAX_SEGMENT_LENGTH };
+    const end = { chapterIndex, offset: offset + MAX_SEGMENT_LENGTH };
+    return highlights.filter(
+        ({ range }) =>
+            compareLocators(range.start, end) < 0 && compareLocators(range.end, start) > 0,
+    );
+}
+
+/** Starts to read the first segment at once, while the page is still loading. */
+export function createReaderHost(core: Core, initialProps: ReaderHostProps): ReaderHost {
+    const { contentId } = initialProps.content;
+    const loadSegments = createSegmentLoader(core, contentId);
+    // Keeps batches in order, since a batch omits the stylesheets that an earlier one holds.
+    const enqueue = createSerialQueue();
+    let props = initialProps;
+    let locator = props.initialLocator;
+    let postToPage: ((message: string) => void) | null = null;
+    /** The props that the page has been sent. Null until it shows its first page. */
+    let sentProps: ReaderHostProps | null = null;
+    let openedProps = props;
+
+    const hasSegment = Boolean(props.content.chapters[locator.chapterIndex]?.segmentOffsets.length);
+    const openingData = Promise.all([
+        loadSegments(hasSegment ? [locator] : []),
+        listPageCounts(core.contentDatabase, contentId),
+    ]);
+    // `connect` reports the rejection.
+    openingData.catch(() => undefined);
+
+    function reportError(error: unknown): void {
+        props.onError(error);
+    }
+
+    function send(message: AppMessage): void {
+        postToPage?.(JSON.stringify(message));
+    }
+
+    function sendUpdates(previousProps: ReaderHostProps): void {
+        listUpdateMessages(previousProps, props).forEach(send);
+        sentProps = props;
+    }
+
+    async function open(postMessage: (message: string) => void): Promise<void> {
+        const [batch, pageCounts] = await openingData;
+        // The other highlights follow the first page, so that their number does not delay it.
+        const highlights = listNearbyHighlights(props.highlights, locator);
+        openedProps = { ...props, highlights, searchMatch: null, spokenRange: null };
+        postToPage = postMessage;
+        send({
+            type: 'open',
+            language: props.book.language,
+            presentation: props.content.presentation,
+            outline: toOutline(props),
+            settings: toSettings(props),
+            locator,
+            batch,
+            highlights,
+            pageCounts,
+        });
+    }
+
+    async function handleMessage(message: PageMessage): Promise<void> {
+        switch (message.type) {
+            case 'segmentRequest':
+                return enqueue(async () =>
+                    send({ type: 'segments', batch: await loadSegments(message.locators) }),
+                );
+            case 'location':
+                locator = message.location.locator;
+                props.onLocationChange(message.location);
+                if (!sentProps) sendUpdates(openedProps);
+                return;
+            case 'pageCounts':
+                // A full disk must not interrupt reading: the pages are counted again next time.
+                return savePageCounts(core.contentDatabase, contentId, message.pageCounts).catch(
+                    () => undefined,
+                );
+            case 'centerTap':
+                return props.onCenterTap();
+            case 'selection':
+                return props.onSelectionChange(message.selection);
+            case 'highlightPress':
+                return props.onHighlightPress(message.highlightId, message.rect);
+            case 'linkPress':
+                return props.onLinkPress(message.link);
+            case 'imagePress':
+                return props.onImagePress(message.image);
+            case 'error':
+                throw new Error(`reader page failed: ${message.message}`);
+        }
+    }
+
+    async function parseAndHandleMessage(message: string): Promise<void> {
+        await handleMessage(pageMessageSchema.parse(JSON.parse(message)));
+    }
+
+    return {
+        connect: (postMessage) => void open(postMessage).catch(reportError),
+        receiveMessage: (message) => void parseAndHandleMessage(message).catch(reportError),
+        setProps(nextProps) {
+            props = nextProps;
+            if (sentProps) return sendUpdates(sentProps);
+            // The first page may be waiting for its chapter to convert.
+            if (postToPage && props.content !== openedProps.content) {
+                openedProps = { ...openedProps, content: props.content };
+                send({ type: 'outline', outline: toOutline(props) });
+            }
+        },
+        getLocator: () => locator,
+        goTo(target) {
+            locator = target;
+            send({ type: 'goTo', locator });
+        },
+        turnPage: (direction) => send({ type: 'turnPage', direction }),
+        clearSelection: () => send({ type: 'clearSelection' }),
+    };
+}

@@ -1,0 +1,89 @@
+import type { Presentation } from '@/domain/content';
+import type { SegmentBatch } from '../../protocol/readerProtocol';
+import type { Section } from './section';
+
+// A quoted string, an escape, a parenthesis or a comma.
+const SELECTOR_TOKEN_PATTERN = /"(?:\\.|[^"\\])*"|\\.|[(),]/g;
+
+/** Prefixes each selector of a list with `scope`, ignoring the commas in strings and functions. */
+export function scopeSelectors(selectorList: string, scope: string): string {
+    let depth = 0;
+    const scopedList = selectorList.replace(SELECTOR_TOKEN_PATTERN, (token) => {
+        if (token === '(') depth++;
+        if (token === ')') depth--;
+        return token === ',' && depth === 0 ? `, ${scope} ` : token;
+    });
+    return `${scope} ${scopedList.replaceAll(':root', 'html')}`;
+}
+
+/**
+ * The book's stylesheets. Each applies only inside the `ink-book` elements that list its index, so
+ * no rule of a book can reach the page's own frame or another chapter.
+ */
+export class BookStyles {
+    private readonly sources = new Map<number, string>();
+    private readonly activeSheets = new Map<number, CSSStyleSheet>();
+    private readonly bodyAlignments: string[];
+
+    constructor({ layout, direction }: Presentation) {
+        const startAlignments = ['justify', 'start', direction === 'ltr' ? 'left' : 'right'];
+        this.bodyAlignments = layout === 'fixed' ? [] : startAlignments;
+    }
+
+    addStylesheets(stylesheets: SegmentBatch['stylesheets']): void {
+        for (const { stylesheetIndex, css } of stylesheets) this.sources.set(stylesheetIndex, css);
+    }
+
+    /** Call this just before `section` is put in the document. */
+    applyTo({ segment, body }: Section): void {
+        this.activate(segment.stylesheetIndexes);
+        for (const { style } of body.querySelectorAll<HTMLElement>('[style*=text-align]')) {
+            this.overrideAlignment(style);
+        }
+    }
+
+    /** Activates the stylesheets in `indexes`, and deactivates those that no section uses. */
+    private activate(indexes: readonly number[]): void {
+        if (indexes.every((index) => this.activeSheets.has(index))) return;
+        for (const index of this.activeSheets.keys()) {
+            const isUsed = indexes.includes(index) || document.querySelector(getScope(index));
+            if (!isUsed) this.activeSheets.delete(index);
+        }
+        for (const index of indexes) {
+            if (!this.activeSheets.has(index)) this.activeSheets.set(index, this.parse(index));
+        }
+        document.adoptedStyleSheets = [...this.activeSheets]
+            .sort(([first], [second]) => first - second)
+            .map(([, sheet]) => sheet);
+    }
+
+    /** Gives running text the user's alignment, and leaves centred and end-aligned text alone. */
+    private overrideAlignment(style: CSSStyleDeclaration): void {
+        if (this.bodyAlignments.includes(style.textAlign)) style.textAlign = 'var(--ink-alignment)';
+    }
+
+    private parse(index: number): CSSStyleSheet {
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(this.sources.get(index) ?? '');
+        this.scopeRules(sheet, `:where(${getScope(index)})`);
+        return sheet;
+    }
+
+    private scopeRules(group: CSSStyleSheet | CSSGroupingRule, scope: string): void {
+        for (const [ruleIndex, rule] of [...[...group.cssRules].entries()].reverse()) {
+            if (rule instanceof CSSStyleRule) {
+                rule.selectorText = scopeSelectors(rule.selectorText, scope);
+                this.overrideAlignment(rule.style);
+                // The assignment fails silently, and a nested rule can select outside its parent.
+                const isScoped = rule.selectorText.startsWith(scope) && !rule.cssRules?.length;
+                if (!isScoped) group.deleteRule(ruleIndex);
+            } else if (rule instanceof CSSGroupingRule) {
+                this.scopeRules(rule, scope);
+            }
+        }
+    }
+}
+
+function getScope(stylesheetIndex: number): string {
+    return `ink-book[data-sheets~="${stylesheetIndex}"]`;
+}

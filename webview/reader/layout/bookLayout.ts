@@ -1,0 +1,85 @@
+import type { PageSettings } from '../../protocol/readerProtocol';
+import type { BookStyles } from '../book/bookStyles';
+import { Section, type ImageLoading } from '../book/section';
+import type { SegmentStore } from '../book/segmentStore';
+import { wrapWideTables } from '../book/wideTables';
+import { loadFontFaces, waitForLayoutFonts } from '../styles/fonts';
+import { measureEnd, placeSection } from './columnLayout';
+import type { PageGeometry } from './pageGeometry';
+import { Pagination } from './pagination';
+
+const REQUEST_BATCH_SIZE = 4;
+
+/** Thrown into work that outlives its layout, to end it. */
+export class LayoutDisposedError extends Error {}
+
+/** The book at one font, size and screen. A change of any of them replaces the whole layout. */
+export class BookLayout {
+    readonly pagination: Pagination;
+    private readonly measureArea = document.createElement('ink-measure');
+    private isDisposed = false;
+
+    constructor(
+        readonly segments: SegmentStore,
+        private readonly styles: BookStyles,
+        readonly settings: PageSettings,
+        readonly geometry: PageGeometry,
+        measurements: string | undefined,
+    ) {
+        this.pagination = new Pagination(segments, geometry, measurements);
+        document.body.append(this.measureArea);
+    }
+
+    dispose(): void {
+        this.isDisposed = true;
+        this.measureArea.remove();
+    }
+
+    /** Resolves as `promise` does, unless the layout is disposed by then. */
+    async guard<Value>(promise: Promise<Value>): Promise<Value> {
+        const value = await promise;
+        if (this.isDisposed) throw new LayoutDisposedError();
+        return value;
+    }
+
+    /** Builds a section, has `attach` put it in the document, and resolves once its layout is final. */
+    async renderSection(
+        index: number,
+        attach: (section: Section) => void,
+        imageLoading: ImageLoading = 'eager',
+    ): Promise<Section> {
+        const segment = await this.guard(this.segments.load(index));
+        const section = new Section(index, segment, imageLoading);
+        if (!segment.viewport) {
+            await this.guard(loadFontFaces(this.settings.fontFamily, section.body));
+        }
+        this.styles.applyTo(section);
+        attach(section);
+        await this.guard(waitForLayoutFonts(section.flow));
+        if (!segment.viewport && !this.geometry.isVertical) wrapWideTables(section.body);
+        return section;
+    }
+
+    /** Measures, off screen, the first unmeasured segment of the range. Returns false if none is. */
+    async measureNext(firstIndex: number, lastIndex: number): Promise<boolean> {
+        const index = this.pagination.findUnmeasured(firstIndex, lastIndex);
+        if (index === null) return false;
+        this.segments.request(index, Math.min(lastIndex, index + REQUEST_BATCH_SIZE));
+        const start = this.pagination.getStart(index)!;
+        let firstColumn = 0;
+        const attach = (section: Section): void => {
+            firstColumn = placeSection(section, start, this.geometry);
+            this.measureArea.append(section.element);
+        };
+        const section = await this.renderSection(index, attach, 'lazy');
+        this.pagination.setEnd(index, measureEnd(section, firstColumn, this.geometry));
+        section.element.remove();
+        return true;
+    }
+
+    /** Measures the segments that precede segment `index` in its flow, so that its start is known. */
+    async measureUpTo(index: number): Promise<void> {
+        const { firstIndex } = this.pagination.getFlow(index);
+        while (await this.measureNext(firstIndex, index - 1));
+    }
+}

@@ -1,0 +1,25 @@
+// Longer than a page turn's animation, so that background layout never drops one of its frames.
+const QUIET_PERIOD_MS = 300;
+
+let busyUntil = 0;
+
+/** Postpones background work, because the user is touching the page or it is moving. */
+export function markBusy(): void {
+    busyUntil = performance.now() + QUIET_PERIOD_MS;
+}
+
+function waitForTimeout(delayMs: number): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+/** Resolves in a later task, once the page has been still for `QUIET_PERIOD_MS`. */
+export async function waitForIdle(): Promise<void> {
+    do await waitForTimeout(Math.max(0, busyUntil - performance.now()));
+    while (performance.now() < busyUntil);
+}
+
+/** Resolves after the next frame is painted. */
+export async function waitForPaint(): Promise<void> {
+    await new Promise(requestAnimationFrame);
+    await waitForTimeout(0);
+}

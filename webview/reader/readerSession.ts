@@ -1,0 +1,127 @@
+import type { Locator } from '@/domain/locator';
+import type {
+    AppMessage,
+    OpenMessage,
+    PageLocation,
+    SegmentBatch,
+} from '../protocol/readerProtocol';
+import { sendToApp } from './appConnection';
+import { BookStyles } from './book/bookStyles';
+import { SegmentStore } from './book/segmentStore';
+import { listenForGestures } from './input/gestures';
+import { listenForKeys } from './input/keys';
+import { SelectionTracker } from './input/selectionTracker';
+import { handleTap } from './input/taps';
+import { BookLayout } from './layout/bookLayout';
+import { calculateGeometry, createLayoutKey } from './layout/pageGeometry';
+import { MarkPainter } from './marks/markPainter';
+import { Navigator } from './navigator';
+import { loadFontFaces } from './styles/fonts';
+import { applyLayout, applyTheme } from './styles/rootStyles';
+import { runTask } from './tasks';
+
+export interface ReaderSession {
+    handleMessage(message: Exclude<AppMessage, OpenMessage>): void;
+}
+
+/** Opens a book and connects its parts: the layout, the marks and the user's input. */
+export function openReaderSession(book: OpenMessage): ReaderSession {
+    const stage = document.querySelector<HTMLElement>('ink-stage')!;
+    const segments = new SegmentStore();
+    const styles = new BookStyles(book.presentation);
+    const painter = new MarkPainter(() => navigator.view.listSections());
+    const selection = new SelectionTracker(() => navigator);
+    const measurementsByLayout = new Map(
+        book.pageCounts.map(({ layoutKey, measurements }) => [layoutKey, measurements]),
+    );
+    let settings = book.settings;
+
+    function addBatch(batch: SegmentBatch): void {
+        styles.addStylesheets(batch.stylesheets);
+        segments.addSegments(batch.segments);
+    }
+
+    function getGeometry() {
+        const viewport = { width: window.innerWidth, height: window.innerHeight };
+        return calculateGeometry(viewport, settings, book.presentation);
+    }
+
+    function createNavigator(locator: Locator, cause: PageLocation['cause']): Navigator {
+        const geometry = getGeometry();
+        const layoutKey = createLayoutKey(settings, geometry);
+        const cached = measurementsByLayout.get(layoutKey);
+        const layout = new BookLayout(segments, styles, settings, geometry, cached);
+        const created = new Navigator(layout, locator, {
+            onSectionsChange: () => painter.paintSections(),
+            onMove: () => selection.report(),
+            onMeasure() {
+                const measurements = layout.pagination.serialize();
+                measurementsByLayout.set(layoutKey, measurements);
+                sendToApp({ type: 'pageCounts', pageCounts: { layoutKey, measurements } });
+            },
+        });
+        stage.replaceChildren(created.view.element);
+        applyLayout(settings, geometry);
+        created.show(locator, cause);
+        return created;
+    }
+
+    async function updateLayout(): Promise<void> {
+        // The old page stays on screen while a new font loads.
+        await loadFontFaces(settings.fontFamily);
+        const { layout, locator, pendingCause } = navigator;
+        const previous = [{ ...layout.settings, theme: null }, layout.geometry];
+        const next = [{ ...settings, theme: null }, getGeometry()];
+        // A view that is hidden or detached has no size.
+        if (window.innerHeight === 0 || JSON.stringify(previous) === JSON.stringify(next)) return;
+        selection.clear();
+        layout.dispose();
+        navigator = createNavigator(locator, pendingCause ?? 'layout');
+    }
+
+    if (book.language) document.documentElement.lang = book.language;
+    applyTheme(settings.theme);
+    segments.setOutline(book.outline);
+    addBatch(book.batch);
+    let navigator = createNavigator(book.locator, 'layout');
+    painter.setHighlights(book.highlights);
+
+    listenForGestures(
+        stage,
+        () => navigator,
+        (event) => handleTap(event, navigator, painter),
+    );
+    listenForKeys(() => navigator);
+    window.addEventListener('resize', () => runTask(updateLayout()));
+    window.focus();
+
+    return {
+        handleMessage(message) {
+            switch (message.type) {
+                case 'segments':
+                    return addBatch(message.batch);
+                case 'outline':
+                    segments.setOutline(message.outline);
+                    return navigator.refresh();
+                case 'settings':
+                    settings = message.settings;
+                    applyTheme(settings.theme);
+                    return runTask(updateLayout());
+                case 'highlights':
+                    return painter.setHighlights(message.highlights);
+                case 'searchMatch':
+                    return painter.setTransientRange('match', message.range);
+                case 'spokenRange':
+                    if (message.range) navigator.follow(message.range);
+                    return painter.setTransientRange('spoken', message.range);
+                case 'goTo':
+                    selection.clear();
+                    return navigator.show(message.locator, 'jump');
+                case 'turnPage':
+                    return navigator.turn(message.direction === 'next' ? 1 : -1);
+                case 'clearSelection':
+                    return selection.clear();
+            }
+        },
+    };
+}

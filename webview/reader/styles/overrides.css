@@ -1,0 +1,126 @@
+/* The user's choices and the page's limits, which beat the book's CSS. */
+@layer overrides {
+    ink-book * {
+        animation: none !important;
+        transition: none !important;
+    }
+
+    ink-book[data-layout='reflowable'] {
+        & :where(:not(svg *)) {
+            color: inherit !important;
+            background-color: transparent !important;
+            border-color: var(--ink-rule) !important;
+            font-family: inherit !important;
+            line-height: inherit !important;
+            text-shadow: none !important;
+            -webkit-hyphens: var(--ink-hyphens) !important;
+            hyphens: var(--ink-hyphens) !important;
+            -webkit-user-select: text !important;
+            user-select: text !important;
+        }
+
+        & :is(html, body) {
+            position: static !important;
+            display: block !important;
+            width: auto !important;
+            height: auto !important;
+            min-width: 0 !important;
+            min-height: 0 !important;
+            max-width: none !important;
+            max-height: none !important;
+            margin: 0 !important;
+            padding: 0 !important;
+            border: 0 !important;
+            overflow: visible !important;
+            columns: auto !important;
+            background: none !important;
+            font-size: 1rem !important;
+            writing-mode: inherit !important;
+        }
+
+        /* A scroll container cannot break across pages, and a wide block runs into the next one. */
+        & :is(div, section, article, aside, blockquote, figure, p, pre) {
+            max-inline-size: 100% !important;
+            min-inline-size: 0 !important;
+            max-block-size: none !important;
+            overflow: visible !important;
+        }
+
+        & :is(h1, h2, h3, h4, h5, h6) {
+            line-height: 1.25 !important;
+        }
+
+        & :is(sup, sub) {
+            line-height: 0 !important;
+        }
+
+        & rt {
+            line-height: 1 !important;
+        }
+
+        & :is(pre, code, kbd, samp, tt) {
+            --ink-hyphens: manual;
+            font-family: ui-monospace, Menlo, monospace !important;
+        }
+
+        & pre {
+            white-space: pre-wrap !important;
+            overflow-wrap: anywhere !important;
+        }
+
+        & :is([data-target], [data-url]) {
+            color: var(--ink-link) !important;
+            cursor: pointer;
+        }
+
+        /* Enlarges the touch target of a footnote's number without moving the text. */
+        & [data-note] {
+            margin-inline: -0.5em !important;
+            padding: 0.5em !important;
+        }
+
+        & :is(img, svg) {
+            box-sizing: border-box !important;
+            max-width: min(100%, var(--ink-width)) !important;
+            max-height: calc(var(--ink-height) - 1rem) !important;
+            object-fit: contain !important;
+            filter: none !important;
+            break-inside: avoid !important;
+        }
+
+        & [data-continued] {
+            margin-block-start: 0 !important;
+            padding-block-start: 0 !important;
+            border-block-start: 0 !important;
+        }
+
+        & [data-continued]:not(:has(p, div)) {
+            text-indent: 0 !important;
+        }
+
+        & li[data-continued]::marker,
+        & [data-continued]::before {
+            content: none !important;
+        }
+
+        & ink-wide-table > table {
+            position: relative !important;
+            margin-inline: 0 !important;
+            font-size: 0.8rem !important;
+        }
+
+        & ink-wide-table :is(td, th) {
+            min-inline-size: 4em;
+        }
+    }
+
+    /* Black line art on a transparent ground would vanish on a dark page. A JPEG is opaque. */
+    [data-dark]:root ink-book[data-layout='reflowable'] :is(img, svg:not(:has(image))) {
+        filter: brightness(0.85) !important;
+
+        &:not([src$='.jpg'], [src$='.jpeg']) {
+            background-color: var(--ink-paper) !important;
+            color: black !important;
+        }
+    }
+}

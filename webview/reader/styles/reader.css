@@ -1,0 +1,3 @@
+@import './frame.css';
+@import './defaults.css';
+@import './overrides.css';
