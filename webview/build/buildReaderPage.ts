@@ -13,47 +13,32 @@ const FONT_PACKAGES: Record<FontFamily, string> = {
     atkinson: 'atkinson-hyperlegible',
     openDyslexic: 'opendyslexic',
 };
-// Where ranges overlap the last face wins, so Latin comes last.
-const FONT_SUBSETS = [
-    'cyrillic-ext',
-    'cyrillic',
-    'greek-ext',
-    'greek',
-    'vietnamese',
-    'latin-ext',
-    'latin',
-];
-const FONT_VARIANTS = [
-    [400, 'normal'],
-    [400, 'italic'],
-    [700, 'normal'],
-    [700, 'italic'],
-] as const;
+const FONT_STYLESHEETS = ['400.css', '400-italic.css', '700.css', '700-italic.css'];
+const FONT_FILE_PATTERN = /[\w-]+-(?:latin|cyrillic|greek|vietnamese)[\w-]+\.woff2/;
+const FONTS_DIRECTORY = path.join(PAGES_DIRECTORY, 'fonts');
 
 /** Copies the files of one font next to the page, and returns their `@font-face` rules. */
 async function bundleFont(fontFamily: FontFamily): Promise<string> {
     const packageName = FONT_PACKAGES[fontFamily];
     const directory = resolveProjectPath('node_modules/@fontsource', packageName);
-    const unicodeJson = await readFile(path.join(directory, 'unicode.json'), 'utf8');
-    const unicodeRanges = JSON.parse(unicodeJson) as Record<string, string | undefined>;
-    const subsets = FONT_SUBSETS.filter((subset) => subset === 'latin' || unicodeRanges[subset]);
     await copyFile(
         path.join(directory, 'LICENSE'),
-        path.join(PAGES_DIRECTORY, `fonts/${packageName}-LICENSE.txt`),
+        path.join(FONTS_DIRECTORY, `${packageName}-LICENSE.txt`),
+    );
+    const stylesheets = await Promise.all(
+        FONT_STYLESHEETS.map((fileName) => readFile(path.join(directory, fileName), 'utf8')),
     );
 
     let css = '';
-    for (const subset of subsets) {
-        for (const [weight, style] of FONT_VARIANTS) {
-            const fileName = `${packageName}-${subset}-${weight}-${style}.woff2`;
-            await copyFile(
-                path.join(directory, 'files', fileName),
-                path.join(PAGES_DIRECTORY, 'fonts', fileName),
-            );
-            css +=
-                `@font-face{font-family:${getFontName(fontFamily)};font-weight:${weight};font-style:${style};` +
-                `src:url(fonts/${fileName});unicode-range:${unicodeRanges[subset] ?? 'U+0-10FFFF'}}`;
-        }
+    for (const rule of stylesheets.join('').match(/@font-face\s*{[^}]*}/g) ?? []) {
+        const fileName = FONT_FILE_PATTERN.exec(rule)?.[0];
+        if (!fileName) continue;
+        await copyFile(
+            path.join(directory, 'files', fileName),
+            path.join(FONTS_DIRECTORY, fileName),
+        );
+        const descriptors = rule.match(/(?:font-style|font-weight|unicode-range):[^;]*;/g) ?? [];
+        css += `@font-face{font-family:${getFontName(fontFamily)};${descriptors.join('')}src:url(fonts/${fileName})}`;
     }
     return css;
 }
@@ -74,7 +59,7 @@ async function bundleToString(entryPoint: string): Promise<string> {
 
 /** Writes reader.html with its script and styles inline, which saves two loads on every open. */
 export async function buildReaderPage(): Promise<void> {
-    await mkdir(path.join(PAGES_DIRECTORY, 'fonts'), { recursive: true });
+    await mkdir(FONTS_DIRECTORY, { recursive: true });
     const [script, ...stylesheets] = await Promise.all([
         bundleToString('webview/reader/main.ts'),
         bundleToString('webview/reader/styles/reader.css'),

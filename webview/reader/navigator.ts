@@ -1,11 +1,10 @@
 import { compareLocators, type Locator, type LocatorRange } from '@/domain/locator';
-import { createSerialQueue } from '@/utils/serialQueue';
 import type { PageLocation } from '../protocol/readerProtocol';
 import { sendToApp } from './appConnection';
 import type { BookLayout } from './layout/bookLayout';
 import { markBusy } from './layout/idleScheduler';
 import { countPagesInIdleTime } from './layout/pageCounter';
-import { runTask } from './tasks';
+import { runTask, TaskQueue } from './tasks';
 import { PagedView } from './views/pagedView';
 import { ScrollView } from './views/scrollView';
 import type { TurnStep, View, ViewPosition } from './views/view';
@@ -24,7 +23,7 @@ export class Navigator {
     position: ViewPosition | null = null;
     /** A move that waits for its chapter to convert or for its page to render. */
     pendingCause: PageLocation['cause'] | null = null;
-    private readonly enqueue = createSerialQueue();
+    private readonly queue = new TaskQueue();
     private isCounting = false;
 
     constructor(
@@ -82,7 +81,7 @@ export class Navigator {
     }
 
     private schedule(move: () => Promise<void>): void {
-        runTask(this.enqueue(() => this.layout.guard(Promise.resolve()).then(move)));
+        runTask(this.queue.add(() => this.layout.guard(Promise.resolve()).then(move)));
     }
 
     private finishTurn(): void {

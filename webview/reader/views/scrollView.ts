@@ -1,7 +1,6 @@
 import type { Locator } from '@/domain/locator';
-import { createSerialQueue } from '@/utils/serialQueue';
 import { findFirstLocator, type Section } from '../book/section';
-import { runTask } from '../tasks';
+import { runTask, TaskQueue } from '../tasks';
 import type { BookLayout } from '../layout/bookLayout';
 import { fitFixedPage } from '../layout/columnLayout';
 import { markBusy } from '../layout/idleScheduler';
@@ -16,7 +15,7 @@ const BUFFER_SCREEN_COUNT = 6;
  */
 export class ScrollView implements View {
     readonly element = document.createElement('ink-scroller');
-    private readonly enqueue = createSerialQueue();
+    private readonly queue = new TaskQueue();
     private sections: Section[] = [];
     private settleTimer: number | null = null;
     private isTouching = false;
@@ -40,7 +39,7 @@ export class ScrollView implements View {
     }
 
     show(locator: Locator): Promise<void> {
-        return this.enqueue(async () => {
+        return this.queue.add(async () => {
             const index = this.layout.segments.findIndex(locator);
             let section = this.sections.find((candidate) => candidate.index === index);
             if (!section) {
@@ -81,7 +80,7 @@ export class ScrollView implements View {
     }
 
     prefetch(): Promise<void> {
-        return this.enqueue(async () => {
+        return this.queue.add(async () => {
             const bufferSize = BUFFER_SCREEN_COUNT * this.getScreenSize();
             await this.extendEnd(bufferSize);
             while (this.isStill() && this.sections[0]!.index > 0) {
