@@ -1,0 +1,65 @@
+import { addTestBookWithText } from '@dev/testing/testBooks';
+import { createTestCore } from '@dev/testing/testCore';
+import { createMatchSnippet, searchBook } from './searchBook';
+
+async function searchChapters(chapterTexts: string[], query: string, maxMatchCount?: number) {
+    const core = await createTestCore();
+    const { contentId } = await addTestBookWithText(core, chapterTexts);
+    return searchBook(core, contentId, query, { maxMatchCount });
+}
+
+async function findMatchedTexts(text: string, query: string): Promise<string[]> {
+    const matches = await searchChapters([text], query);
+    return matches.map(({ range }) => text.slice(range.start.offset, range.end.offset));
+}
+
+test.each([
+    ['a curly apostrophe', 'She didn’t go.', "didn't", ['didn’t']],
+    ['a straight apostrophe', "She didn't go.", 'didn’t', ["didn't"]],
+    ['an accent', 'At the café, the CAFÉ.', 'cafe', ['café', 'CAFÉ']],
+    ['a combining accent', 'The cafe\u0301 shut.', 'café', ['cafe\u0301']],
+    ['soft hyphens', 'An ex\u00ADtra\u00ADor\u00ADdinary day', 'traord', ['tra\u00ADor\u00ADd']],
+    ['part of a word', 'Unbelievable', 'liev', ['liev']],
+    ['other spacing', 'Mr.\u00A0Darcy\nbowed', 'mr. darcy  bowed', ['Mr.\u00A0Darcy\nbowed']],
+    ['CJK text', '吾輩は猫である。', '猫で', ['猫で']],
+    ['Cyrillic case', 'Ёлка и ЕЛКА', 'ёлка', ['Ёлка', 'ЕЛКА']],
+    ['Hebrew vowel signs', 'שָׁלוֹם', 'שלום', ['שָׁלוֹם']],
+    ['ligatures', 'Straße, Cæsar', 'strasse, caesar', ['Straße, Cæsar']],
+    ['text after emoji', '🌊🌊 tide 🌙 out', 'tide 🌙', ['tide 🌙']],
+    ['pattern syntax as text', 'f(x) [^a-z] \\d .*', '[^a-z] \\d .*', ['[^a-z] \\d .*']],
+])('finds the exact words despite %s', async (_case, text, query, expectedTexts) => {
+    expect(await findMatchedTexts(text, query)).toEqual(expectedTexts);
+});
+
+test.each(['a', ' a ', '\u00AD\u00AD'])('finds nothing for the short query %j', async (query) => {
+    expect(await findMatchedTexts('a banana', query)).toEqual([]);
+});
+
+test('finds a phrase that crosses a chunk boundary', async () => {
+    const text = 'The tide went out. '.repeat(300);
+
+    expect(await findMatchedTexts(text, 'out. The')).toHaveLength(299);
+});
+
+test('locates matches in reading order across batches and empty chapters', async () => {
+    const longText = 'salt and wind '.repeat(30_000);
+
+    const matches = await searchChapters([`${longText}A heron.`, '', 'One heron.'], 'heron');
+
+    expect(matches.map(({ range }) => range.start)).toEqual([
+        { chapterIndex: 0, offset: longText.length + 2 },
+        { chapterIndex: 2, offset: 4 },
+    ]);
+});
+
+test('stops at maxMatchCount', async () => {
+    expect(await searchChapters(['no no no', 'no no'], 'no', 4)).toHaveLength(4);
+});
+
+test('gives a match its surrounding words as a snippet', async () => {
+    const matches = await searchChapters(['The grey heron stood still.'], 'heron');
+
+    expect(matches.map(createMatchSnippet)).toEqual([
+        { before: 'The grey ', match: 'heron', after: ' stood still.' },
+    ]);
+});
