@@ -1,3 +1,6 @@
+// A zone with daylight-saving time, so that day boundaries are tested the same on every machine.
+process.env.TZ = 'America/New_York';
+
 const moduleNameMapper = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@webview/(.*)$': '<rootDir>/webview/$1',

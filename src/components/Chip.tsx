@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, type ThemeColor } from '@/theme/theme';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,11 +10,20 @@ interface ChipProps extends Partial<TouchableProps> {
     /** Leave undefined for a chip that is an action, not a choice. */
     readonly isSelected?: boolean;
     readonly icon?: LucideIcon;
+    readonly iconColor?: ThemeColor;
     readonly fontFamily?: string;
 }
 
 /** A 36-high pill inside a full-size touch target. */
-export function Chip({ label, isSelected, icon, fontFamily, role = 'radio', ...props }: ChipProps) {
+export function Chip({
+    label,
+    isSelected,
+    icon,
+    iconColor,
+    fontFamily,
+    role = 'radio',
+    ...props
+}: ChipProps) {
     const color = isSelected ? 'onPrimary' : 'text';
     return (
         <Touchable
@@ -36,7 +45,7 @@ export function Chip({ label, isSelected, icon, fontFamily, role = 'radio', ...p
                 borderRadius="full"
                 backgroundColor={isSelected ? 'primary' : 'inset'}
             >
-                {icon && <Icon icon={icon} size={15} color={color} />}
+                {icon && <Icon icon={icon} size={15} color={iconColor ?? color} />}
                 <Text
                     variant="label"
                     color={color}

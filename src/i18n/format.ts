@@ -14,11 +14,15 @@ export function formatFileSize(byteCount: number): string {
     return `${value.toFixed(fractionDigits)} ${SIZE_UNITS[unitIndex]}`;
 }
 
-/** Formats to the nearest minute, as "45 min", "2 h" or "3 h 10 min". */
-export function formatDuration(seconds: number): string {
+/** Rounds to the nearest minute. */
+export function splitDuration(seconds: number): { hours: number; minutes: number } {
     const totalMinutes = Math.round(seconds / 60);
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
+    return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+}
+
+/** Formats as "45 min", "2 h" or "3 h 10 min". */
+export function formatDuration(seconds: number): string {
+    const { hours, minutes } = splitDuration(seconds);
     if (hours === 0) return i18n.t('minutes', { minutes });
     return minutes === 0
         ? i18n.t('hours', { hours })

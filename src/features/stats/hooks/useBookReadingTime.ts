@@ -1,4 +1,7 @@
+import { sumBookSessions } from '@/database/sessionRepository';
 import type { Book } from '@/domain/book';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { estimateSecondsLeft } from '../timeLeft';
 
 export interface BookReadingTime {
     readonly secondsRead: number;
@@ -6,6 +9,14 @@ export interface BookReadingTime {
     readonly secondsLeft: number | null;
 }
 
-export function useBookReadingTime(_book: Book): BookReadingTime {
-    return { secondsRead: 0, secondsLeft: null };
+export function useBookReadingTime(book: Book): BookReadingTime {
+    const { data: totals } = useDatabaseQuery({
+        key: ['bookReadingTime', book.id],
+        tables: ['reading_sessions'],
+        load: (core) => sumBookSessions(core.libraryDatabase, book.id),
+    });
+    return {
+        secondsRead: totals?.seconds ?? 0,
+        secondsLeft: totals ? estimateSecondsLeft(totals, book.progressPct) : null,
+    };
 }
