@@ -5,10 +5,12 @@ import { insertSegments } from '@/database/segmentRepository';
 import { insertStylesheets } from '@/database/stylesheetRepository';
 import {
     IMAGE_CHARACTER,
+    RESOURCE_URL_PREFIX,
     type BookContent,
     type Presentation,
     type Segment,
 } from '@/domain/content';
+import type { LocatorRange } from '@/domain/locator';
 import { getResourceDirectory } from '@/domain/storagePaths';
 
 export interface TestBook {
@@ -100,3 +102,21 @@ export async function storeTestBook(core: Core, book: TestBook): Promise<BookCon
     await completeContent(database, contentId, []);
     return (await findContent(database, contentId))!;
 }
+
+/** Returns the range of the first occurrence of `text` in a chapter. */
+export function findTextRange(book: TestBook, chapterIndex: number, text: string): LocatorRange {
+    const offset = getChapterText(book, chapterIndex).indexOf(text);
+    return { start: { chapterIndex, offset }, end: { chapterIndex, offset: offset + text.length } };
+}
+
+export function getRangeText(book: TestBook, { start, end }: LocatorRange): string {
+    return getChapterText(book, start.chapterIndex).slice(start.offset, end.offset);
+}
+
+export const TEST_IMAGE = {
+    html: `<img src="${RESOURCE_URL_PREFIX}0.svg" width="900" height="2400" alt="">`,
+    resources: {
+        '0.svg':
+            '<svg xmlns="http://www.w3.org/2000/svg" width="900" height="2400"><path d="M0 0 900 2400" stroke="black"/></svg>',
+    },
+};

@@ -1,0 +1,130 @@
+import { expect } from '@playwright/test';
+import fc from 'fast-check';
+import { IMAGE_CHARACTER } from '@/domain/content';
+import { createHighlightScript, removeWhiteSpace } from './pageScripts';
+import { test } from './readerFixture';
+import { getChapterText, getRangeText, TEST_IMAGE, type TestBook } from './testContent';
+
+const SEED = 20_270_110;
+
+const word = fc.constantFrom(
+    'a',
+    'river',
+    'extraordinarily',
+    'café,',
+    'свет',
+    '😀',
+    '𠮷野',
+    '吾輩は猫である。',
+    '<ruby>漢<rt>kan</rt></ruby>',
+);
+const phrase = fc
+    .array(word, { minLength: 1, maxLength: 14, size: 'max' })
+    .map((words) => words.join(' '));
+const inline = fc.oneof(
+    phrase,
+    phrase.map((text) => `<i>${text}</i>`),
+    fc
+        .tuple(phrase, phrase)
+        .map(([outer, inner]) => `<b>${outer} <span><i>${inner}</i></span></b><br>`),
+);
+const line = fc.array(inline, { minLength: 1, maxLength: 6 }).map((parts) => parts.join(' '));
+const block = fc.oneof(
+    { weight: 8, arbitrary: line.map((html) => `<p>${html}</p>\n`) },
+    { weight: 2, arbitrary: line.map((html) => `<blockquote><p>${html}</p>\n</blockquote>`) },
+    { weight: 2, arbitrary: line.map((html) => `<ul><li>${html}</li>\n</ul>`) },
+    { weight: 2, arbitrary: phrase.map((html) => `<h2>${html}</h2>\n`) },
+    { weight: 1, arbitrary: fc.constant(`<div>${TEST_IMAGE.html}</div>\n`) },
+);
+const segment = fc.array(block, { minLength: 1, maxLength: 8 }).map((blocks) => blocks.join(''));
+const chapter = fc.array(segment, { minLength: 3, maxLength: 5 });
+
+const LAYOUTS = [
+    { name: 'one column', width: 390, presentation: {} },
+    { name: 'two columns', width: 1000, presentation: {} },
+    { name: 'right-to-left columns', width: 1000, presentation: { direction: 'rtl' } },
+    {
+        name: 'vertical text',
+        width: 390,
+        presentation: { direction: 'rtl', writingMode: 'vertical' },
+    },
+] as const;
+
+for (const [layoutIndex, { name, width, presentation }] of LAYOUTS.entries()) {
+    test(`paging through ${name} shows each character once`, async ({
+        page,
+        openReader,
+        readVisibleText,
+    }) => {
+        await page.setViewportSize({ width, height: 700 });
+        const property = fc.asyncProperty(
+            fc.tuple(chapter, chapter),
+            fc.integer({ min: 12, max: 24 }),
+            async (chapters, fontSize) => {
+                const book: TestBook = { chapters, presentation, resources: TEST_IMAGE.resources };
+                const reader = await openReader(book, {
+                    appearance: { fontSize, alignment: 'justify' },
+                });
+                const toCharacters = (text: string) =>
+                    removeWhiteSpace(text).replaceAll(IMAGE_CHARACTER, '');
+
+                let shownText = '';
+                for (let location = reader.location; ; location = await reader.turnPage()) {
+                    const pageText = await readVisibleText();
+                    expect(pageText).toBe(toCharacters(getRangeText(book, location.visibleRange)));
+                    shownText += pageText;
+                    if (location.isAtEnd) break;
+                }
+
+                expect(shownText).toBe(
+                    toCharacters(getChapterText(book, 0) + getChapterText(book, 1)),
+                );
+            },
+        );
+        await fc.assert(property, { seed: SEED + layoutIndex, numRuns: 2, endOnFailure: true });
+    });
+}
+
+test('a locator range maps to a DOM range and back exactly', async ({ page, openReader }) => {
+    const book = {
+        chapters: fc.sample(chapter, { seed: SEED, numRuns: 1 }),
+        resources: TEST_IMAGE.resources,
+    };
+    const text = getChapterText(book, 0);
+    const boundaries = [...text.matchAll(/./gsu)].map(({ index }) => index).concat(text.length);
+    // The whole chapter fits on screen, where every selection is reported.
+    await page.setViewportSize({ width: 800, height: 20_000 });
+    const reader = await openReader(book);
+    const offsetPair = fc.uniqueArray(fc.constantFrom(...boundaries), {
+        minLength: 2,
+        maxLength: 2,
+    });
+
+    const property = fc.asyncProperty(offsetPair, async (offsets) => {
+        const range = {
+            start: { chapterIndex: 0, offset: Math.min(...offsets) },
+            end: { chapterIndex: 0, offset: Math.max(...offsets) },
+        };
+        const expectedText = getRangeText(book, range);
+        fc.pre(expectedText.trim() !== '');
+
+        reader.update({ searchMatch: range });
+        await reader.waitUntil(async () => {
+            const paintedTexts = await page.evaluate<string[]>(createHighlightScript('match'));
+            return paintedTexts.join('') === expectedText;
+        });
+        await page.evaluate(() => {
+            const ranges = [...CSS.highlights.get('match')!];
+            const [first, last] = [ranges[0]!, ranges.at(-1)!];
+            getSelection()!.setBaseAndExtent(
+                first.startContainer,
+                first.startOffset,
+                last.endContainer,
+                last.endOffset,
+            );
+        });
+
+        await expect.poll(() => reader.selection?.range, { intervals: [5] }).toEqual(range);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 40, endOnFailure: true });
+});
