@@ -1,7 +1,89 @@
+import { LARGE_FILE_SIZE, type ConverterJob } from '@webview/protocol/converterCommands';
+import { conversionResultSchema, inspectionSchema } from '@webview/protocol/converterEvents';
 import type { Core } from '@/core/core';
+import { AppError, getErrorCode } from '@/domain/errors';
+import { getResourceDirectory } from '@/domain/storagePaths';
 import type { ArchiveServices } from '@/platform/archives';
-import type { Converter } from './converter';
+import { createBatchStore } from './batchStore';
+import type { Converter, ConverterInput } from './converter';
+import { driveJob, INTERRUPTED, type JobRun } from './driveJob';
+import { createCancelledError, createJobQueue } from './jobQueue';
+import { createPageMount, type ConverterHostPort } from './pageMount';
 
-export function createConverter(_core: Core, _services: ArchiveServices): Converter {
-    return {} as Converter;
+export { CONVERTER_VERSION } from './converterVersion';
+
+export interface HostedConverter extends Converter {
+    readonly host: ConverterHostPort;
+}
+
+type JobHooks = Pick<JobRun, 'onProgress' | 'storeBatch' | 'afterBatch'>;
+
+export function createConverter(core: Core, services: ArchiveServices): HostedConverter {
+    const mount = createPageMount(core);
+    const queue = createJobQueue();
+
+    async function runJob(
+        { path, fileName, password, signal }: ConverterInput,
+        job: ConverterJob,
+        hooks: JobHooks = {},
+    ): Promise<unknown> {
+        try {
+            const size = await core.files.getFileSize(path);
+            if (size === null) throw new AppError('fileMissing', `no file exists at ${path}`);
+            if (size === 0) throw new AppError('fileEmpty', `${fileName} has a size of 0`);
+            const file = { path, uri: core.files.getUri(path), name: fileName, size, password };
+            const result = await mount.runOnPage(
+                (session) => driveJob(session, { ...hooks, core, services, job, file, signal }),
+                size > LARGE_FILE_SIZE && job.kind !== 'render',
+            );
+            if (signal?.aborted) throw createCancelledError();
+            return result;
+        } catch (error) {
+            if (signal?.aborted) throw createCancelledError();
+            if (error instanceof AppError) throw error;
+            throw new AppError(getErrorCode(error, 'conversionFailed'), String(error));
+        }
+    }
+
+    function runShortJob(
+        input: ConverterInput,
+        job: ConverterJob,
+        hooks?: JobHooks,
+    ): Promise<unknown> {
+        return queue.runShortJob(() => runJob(input, job, hooks), input.signal);
+    }
+
+    return {
+        host: mount,
+        async inspectFile(request) {
+            const { coverPath } = request;
+            return inspectionSchema.parse(
+                await runShortJob(request, { kind: 'inspect', coverPath }),
+            );
+        },
+        convertBook(request) {
+            const { format, contentId, onProgress, signal } = request;
+            const resourceDirectory = getResourceDirectory(contentId);
+            const job = { kind: 'convert', format, resourceDirectory } as const;
+            return queue.runLongJob(async (afterBatch) => {
+                for (;;) {
+                    const storeBatch = createBatchStore(core, contentId);
+                    const result = await runJob(request, job, {
+                        storeBatch,
+                        afterBatch,
+                        onProgress,
+                    });
+                    if (result !== INTERRUPTED) return conversionResultSchema.parse(result);
+                }
+            }, signal);
+        },
+        async extractArchiveEntries(request) {
+            const { entries, onProgress } = request;
+            await runShortJob(request, { kind: 'extract', entries: [...entries] }, { onProgress });
+        },
+        async renderPages(request) {
+            const { format, pages } = request;
+            await runShortJob(request, { kind: 'render', format, pages: [...pages] });
+        },
+    };
 }

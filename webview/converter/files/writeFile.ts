@@ -1,0 +1,37 @@
+import type { FileWrite } from '@webview/protocol/converterEvents';
+import { callApp } from '../appClient';
+import type { Bytes } from './loadBytes';
+
+/** Encodes to 1 MiB of base64. */
+const WRITE_SIZE = 768 * 1024;
+const ARGUMENT_COUNT = 0x2000;
+
+export function encodeBase64(bytes: Bytes): string {
+    // Native from Safari 18.2 and Chromium 140, and many times faster.
+    if ('toBase64' in Uint8Array.prototype) return bytes.toBase64();
+    let binary = '';
+    for (let offset = 0; offset < bytes.length; offset += ARGUMENT_COUNT)
+        binary += Reflect.apply(
+            String.fromCharCode,
+            null,
+            bytes.subarray(offset, offset + ARGUMENT_COUNT),
+        );
+    return btoa(binary);
+}
+
+/** Splits `bytes` into writes that each fit one message. */
+export function* splitIntoWrites(path: string, bytes: Bytes, append = false): Generator<FileWrite> {
+    for (let offset = 0; offset === 0 || offset < bytes.length; offset += WRITE_SIZE) {
+        const base64 = encodeBase64(bytes.subarray(offset, offset + WRITE_SIZE));
+        yield { path, base64, append: append || offset > 0 };
+    }
+}
+
+export async function writeFile(path: string, bytes: Bytes, append = false): Promise<void> {
+    for (const file of splitIntoWrites(path, bytes, append))
+        await callApp({ name: 'writeFile', file });
+}
+
+export async function readBlob(blob: Blob): Promise<Bytes> {
+    return new Uint8Array(await blob.arrayBuffer());
+}

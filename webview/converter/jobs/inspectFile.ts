@@ -1,0 +1,67 @@
+import type { InputFile, JobOfKind } from '@webview/protocol/converterCommands';
+import type { Inspection } from '@webview/protocol/converterEvents';
+import { isArchiveFormat } from '@/domain/formats';
+import type { BookMetadata } from '@/domain/metadata';
+import { callApp } from '../appClient';
+import { detectFormat } from '../detection/detectFormat';
+import { openStoredFile } from '../files/storedFile';
+import { createCoverThumbnail } from '../resources/coverThumbnail';
+import type { SourceBook } from '../sourceBook';
+import { cleanLabel, removeUnstorableCharacters } from '../text/cleanText';
+import { listArchiveEntries } from './nestedArchives';
+import { createOpenFile, keepBookOpen, openBook } from './openBooks';
+
+const MAX_LABEL_LENGTH = 500;
+const MAX_DESCRIPTION_LENGTH = 10_000;
+
+/** Leaves out blank values and bounds the rest, whichever format they came from. */
+function cleanMetadata(metadata: BookMetadata): BookMetadata {
+    const cleanField = (value?: string): string | undefined =>
+        cleanLabel(value?.trim().slice(0, MAX_LABEL_LENGTH)) || undefined;
+    const description = metadata.description?.slice(0, MAX_DESCRIPTION_LENGTH) ?? '';
+    return {
+        ...metadata,
+        title: cleanField(metadata.title),
+        author: cleanField(metadata.author),
+        series: cleanField(metadata.series),
+        seriesIndex: Number.isFinite(metadata.seriesIndex) ? metadata.seriesIndex : undefined,
+        language: cleanField(metadata.language),
+        description: removeUnstorableCharacters(description).trim() || undefined,
+        subjects: metadata.subjects && [
+            ...new Set(metadata.subjects.flatMap((subject) => cleanField(subject) ?? [])),
+        ],
+    };
+}
+
+/** Returns false if the book has no cover. A damaged cover does not stop the book being read. */
+async function writeCover(book: SourceBook, path: string): Promise<boolean> {
+    const base64 = await createCoverThumbnail(await book.loadCover?.().catch(() => null));
+    if (base64) await callApp({ name: 'writeFile', file: { path, base64, append: false } });
+    return base64 !== null;
+}
+
+export async function inspectFile(
+    input: InputFile,
+    { coverPath }: JobOfKind<'inspect'>,
+): Promise<Inspection> {
+    const source = createOpenFile(await openStoredFile(input));
+    let isKeptOpen = false;
+    try {
+        const format = await detectFormat(source);
+        if (isArchiveFormat(format))
+            return {
+                kind: 'archive',
+                format,
+                entries: await listArchiveEntries(await source.getArchive()),
+            };
+
+        const openedBook = await openBook(source, format);
+        isKeptOpen = true;
+        await keepBookOpen(openedBook);
+        const { book } = openedBook;
+        const hasCover = await writeCover(book, coverPath);
+        return { kind: 'book', format, metadata: cleanMetadata(book.metadata), hasCover };
+    } finally {
+        if (!isKeptOpen) await source.close();
+    }
+}

@@ -1,0 +1,71 @@
+import type { Bytes } from '../files/loadBytes';
+import { encodeBase64, readBlob } from '../files/writeFile';
+import { getSvgReference } from '../html/rewriteImages';
+import { resolveReference } from '../paths';
+import type { SourceBook } from '../sourceBook';
+
+const FILE_TYPES = [
+    { extension: 'jpg', mediaType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
+    { extension: 'png', mediaType: 'image/png', signature: /^.PNG/ },
+    { extension: 'gif', mediaType: 'image/gif', signature: /^GIF8/ },
+    { extension: 'webp', mediaType: 'image/webp', signature: /^RIFF.{4}WEBP/s },
+    { extension: 'avif', mediaType: 'image/avif', signature: /^.{4}ftypavi/s },
+    { extension: 'bmp', mediaType: 'image/bmp', signature: /^BM/ },
+    { extension: 'woff', mediaType: 'font/woff', signature: /^wOFF/ },
+    { extension: 'woff2', mediaType: 'font/woff2', signature: /^wOF2/ },
+    { extension: 'otf', mediaType: 'font/otf', signature: /^OTTO/ },
+    { extension: 'ttf', mediaType: 'font/ttf', signature: /^(\0\x01\0\0|true|ttcf)/ },
+    { extension: 'svg', mediaType: 'image/svg+xml', signature: /<(svg:)?svg[\s>]/ },
+];
+const SIGNATURE_SIZE = 2048;
+
+/** An image or font whose type is taken from its content, since books often mislabel them. */
+export interface Media {
+    readonly bytes: Bytes;
+    readonly extension: string;
+    readonly mediaType: string;
+}
+
+export async function identifyMedia(blob: Blob | null | undefined): Promise<Media | null> {
+    if (!blob) return null;
+    const bytes = await readBlob(blob);
+    const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_SIZE));
+    const type = FILE_TYPES.find(({ signature }) => signature.test(head));
+    return type ? { bytes, extension: type.extension, mediaType: type.mediaType } : null;
+}
+
+/** Loads an image or font. An SVG gets its pictures embedded, since an <img> loads none for it. */
+export async function loadMedia(
+    book: Pick<SourceBook, 'loadResource'>,
+    path: string,
+): Promise<Media | null> {
+    const media = await identifyMedia(await book.loadResource?.(path));
+    if (media?.extension !== 'svg') return media;
+
+    const source = new TextDecoder().decode(media.bytes);
+    if (!source.includes('<image')) return media;
+    const svg = new DOMParser().parseFromString(source, 'image/svg+xml');
+    for (const image of svg.querySelectorAll('image')) {
+        const target = resolveReference(getSvgReference(image), path);
+        const picture = target && (await identifyMedia(await book.loadResource?.(target.path)));
+        if (picture)
+            image.setAttribute(
+                'href',
+                `data:${picture.mediaType};base64,${encodeBase64(picture.bytes)}`,
+            );
+    }
+    return {
+        ...media,
+        bytes: new TextEncoder().encode(new XMLSerializer().serializeToString(svg)),
+    };
+}
+
+/** Resolves once the size is known, without decoding the pixels. Null if the image is damaged. */
+export function loadImage({ bytes, mediaType }: Media): Promise<HTMLImageElement | null> {
+    const image = new Image();
+    image.src = URL.createObjectURL(new Blob([bytes], { type: mediaType }));
+    return new Promise<HTMLImageElement | null>((resolve) => {
+        image.onload = () => resolve(image);
+        image.onerror = () => resolve(null);
+    }).finally(() => URL.revokeObjectURL(image.src));
+}
