@@ -27,7 +27,7 @@ function renderTable(rows: readonly Row[], columnIndexes: readonly number[], she
             const span = columnIndexes.filter(
                 (index) => index >= columnIndex && index <= mergeEnd,
             ).length;
-            html += `<td${span > 1 ? ` colspan="${span}"` : ''}${cell.isNumber ? ' align="right"' : ''}>${renderText(cell)}</td>`;
+            html += `<td${span > 1 ? ` colspan="${span}"` : ''}${cell.isNumber ? ' style="text-align:end"' : ''}>${renderText(cell)}</td>`;
         }
         return `<tr>${html}</tr>`;
     });
