@@ -1,7 +1,8 @@
 import { AppError } from '@/domain/errors';
+import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
-import { findDeclaredEncoding, parseHtml } from '../reflowable/markup';
+import { findDeclaredEncoding } from '../reflowable/markup';
 import { memoize } from '../reflowable/memoize';
 import { listTopicPaths, parseSitemap } from './sitemap';
 import { parseSystemFile } from './systemFile';

@@ -1,8 +1,8 @@
 import mammoth from 'mammoth';
+import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
-import { parseHtml } from '../reflowable/markup';
 import { openOfficePackage } from '../reflowable/officePackage';
 import type { OpenBook } from '../../sourceBook';
 
@@ -42,7 +42,7 @@ export const openBook: OpenBook = async (context) => {
         { arrayBuffer: buffer },
         { styleMap: STYLE_MAP, includeEmbeddedStyleMap: false, convertImage },
     );
-    return createDocumentBook(metadata, () => markFootnotes(parseHtml(html)), {
+    return createDocumentBook(metadata, markFootnotes(parseHtml(html)), {
         // An image that is linked, not embedded, cannot be read.
         loadResource: async (path) =>
             imageLoaders

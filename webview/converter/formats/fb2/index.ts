@@ -1,9 +1,10 @@
 import { AppError } from '@/domain/errors';
+import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { fromByteString, toByteString } from '../reflowable/byteString';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
-import { findChildren, findDeclaredEncoding, parseHtml } from '../reflowable/markup';
+import { findChildren, findDeclaredEncoding } from '../reflowable/markup';
 import { readMetadata } from './metadata';
 import { parseFictionBook } from './parseFictionBook';
 import { getImageId, renderBodies } from './renderBody';
@@ -35,7 +36,7 @@ export const openBook: OpenBook = async (context) => {
     const root = parseFictionBook(await context.decodeText(bytes, findDeclaredEncoding(bytes)));
     const binaries = new Map(findChildren(root, 'binary').map((binary) => [binary.id, binary]));
     const coverId = getImageId(root.querySelector('title-info > coverpage > image'));
-    return createDocumentBook(readMetadata(root), () => parseHtml(renderBodies(root)), {
+    return createDocumentBook(readMetadata(root), parseHtml(renderBodies(root)), {
         loadCover: async () => decodeBinary(binaries.get(coverId)),
         loadResource: async (path) => decodeBinary(binaries.get(path)),
     });

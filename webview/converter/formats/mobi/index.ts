@@ -1,7 +1,8 @@
 import { unzlibSync } from 'fflate';
 import { MOBI } from 'foliate-js/mobi.js';
+import { parseHtml } from '../../html/parseHtml';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
-import { getCollapsedText, parseHtml } from '../reflowable/markup';
+import { getCollapsedText } from '../reflowable/markup';
 import { assertReadableMobi } from './header';
 import { openKf8 } from './kf8';
 import { openMobi6 } from './mobi6';

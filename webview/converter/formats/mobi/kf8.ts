@@ -1,7 +1,7 @@
 import { unzlibSync } from 'fflate';
 import { MOBI } from 'foliate-js/mobi.js';
+import { parseHtml } from '../../html/parseHtml';
 import { toByteString } from '../reflowable/byteString';
-import { parseHtml } from '../reflowable/markup';
 import { memoize } from '../reflowable/memoize';
 import { convertToc, getSectionPath } from './sections';
 import type { SourceBook } from '../../sourceBook';

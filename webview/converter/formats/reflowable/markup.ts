@@ -1,25 +1,20 @@
 import { AppError } from '@/domain/errors';
+import { toByteString } from './byteString';
 
 const ENCODING_DECLARATION =
     /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)|<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;
 const DECLARATION_SEARCH_LENGTH = 4096;
-const SELF_CLOSED_ELEMENT =
-    /<(a|b|i|em|strong|span|div|p|title|script|style|textarea|iframe)(\s[^<>]*)?\/>/gi;
+const UTF_8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
 
 /** Returns the encoding that an XML declaration or a meta element names. */
 export function findDeclaredEncoding(bytes: Uint8Array): string | undefined {
-    const head = new TextDecoder('ascii').decode(bytes.subarray(0, DECLARATION_SEARCH_LENGTH));
+    const head = toByteString(bytes.subarray(0, DECLARATION_SEARCH_LENGTH));
+    // An editor that saves as UTF-8 adds the mark and leaves the old declaration.
+    if (head.startsWith(UTF_8_BYTE_ORDER_MARK)) return 'utf-8';
     const match = ENCODING_DECLARATION.exec(head);
     const encoding = match?.[1] ?? match?.[2];
     // A declaration that is readable as ASCII is not in UTF-16, whatever it says.
     return encoding?.toLowerCase().startsWith('utf-16') ? undefined : encoding;
-}
-
-/** Parses HTML or XHTML into an inert document: nothing in it loads or runs. */
-export function parseHtml(source: string): Document {
-    // An HTML parser leaves XHTML's `<title/>` open, which would swallow the rest of the text.
-    const html = source.replace(SELF_CLOSED_ELEMENT, '<$1$2></$1>');
-    return new DOMParser().parseFromString(html, 'text/html');
 }
 
 /** Returns the root element. Throws `fileDamaged` if `source` is not well-formed. */

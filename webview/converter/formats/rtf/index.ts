@@ -1,7 +1,8 @@
+import { parseHtml } from '../../html/parseHtml';
 import { fromByteString, toByteString } from '../reflowable/byteString';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
-import { getCollapsedText, parseHtml } from '../reflowable/markup';
+import { getCollapsedText } from '../reflowable/markup';
 import { readHeader } from './header';
 import { findControlWord, findGroup, joinText, parseGroups } from './parseGroups';
 import { renderRtf } from './renderRtf';
@@ -36,7 +37,7 @@ export const openBook: OpenBook = async ({ file }) => {
 
     return createDocumentBook(
         { title: readProperty('title'), author: readProperty('author') },
-        () => parseHtml(renderRtf(root, header, pictures)),
+        parseHtml(renderRtf(root, header, pictures)),
         { loadResource: async (path) => decodePicture(pictures.get(path)) },
     );
 };

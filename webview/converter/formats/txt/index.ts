@@ -1,5 +1,4 @@
 import { MAX_TEXT_FILE_SIZE } from '../reflowable/limits';
-import { memoize } from '../reflowable/memoize';
 import { createTextChapters } from './textChapters';
 import type { OpenBook } from '../../sourceBook';
 
@@ -8,12 +7,9 @@ const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f\ufeff]/g;
 
 export const openBook: OpenBook = async ({ file, decodeText }) => {
     const text = await decodeText(await file.readAll(MAX_TEXT_FILE_SIZE));
-    const getChapters = memoize(() => createTextChapters(text.replace(CONTROL_CHARACTERS, '')));
     return {
         metadata: {},
         toc: [],
-        get chapters() {
-            return getChapters();
-        },
+        chapters: createTextChapters(text.replace(CONTROL_CHARACTERS, '')),
     };
 };
