@@ -10,8 +10,11 @@ import type { RenderedPage } from '@webview/converter/formats/djvu/renderPage';
 // Mean absolute difference per channel, out of 255. The two decoders scale layers differently.
 const MAX_SCALED_DIFFERENCE = 1;
 
-function renderReferencePage(filePath: string, pageIndex: number, reduction: number) {
-    const options = ['-format=ppm', `-page=${pageIndex + 1}`, `-subsample=${reduction}`];
+function renderReferencePage(filePath: string, pageIndex: number, page: RenderedPage) {
+    const options = ['-format=ppm', `-page=${pageIndex + 1}`];
+    // Given -subsample, ddjvu rounds an odd side down and then rescales the page.
+    if (page.reduction > 1) options.push(`-size=${page.width}x${page.height}`, '-aspect=no');
+    else options.push('-subsample=1');
     const ppm = execFileSync('ddjvu', [...options, filePath], { maxBuffer: 2 ** 28 });
     const [header, width, height] = /^P6\s(\d+) (\d+)\s255\s/.exec(ppm.toString('latin1', 0, 32))!;
     return { width: Number(width), height: Number(height), channels: ppm.subarray(header.length) };
@@ -43,7 +46,7 @@ async function compareFile(filePath: string, maxPageCount: number): Promise<bool
         const startedAt = performance.now();
         const page = await djvu.renderPage(pageIndex);
         renderMs += performance.now() - startedAt;
-        const reference = renderReferencePage(filePath, pageIndex, page.reduction);
+        const reference = renderReferencePage(filePath, pageIndex, page);
         const difference = measureDifference(page, reference);
         const isExact = page.isBitonal && page.reduction === 1;
         if (difference > (isExact ? 0 : MAX_SCALED_DIFFERENCE)) mismatches.push(`${pageIndex + 1}`);

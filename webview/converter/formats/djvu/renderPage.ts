@@ -2,6 +2,7 @@ import { AppError } from '@/domain/errors';
 import type { Bitmap, Blit } from './bitmap';
 import { ByteReader } from './byteReader';
 import { filterChunkData, findChunkData, type Chunk } from './chunks';
+import { decodeMmr } from './codecs/mmr';
 import { assertWithinLimit, createDamageError } from './errors';
 import { decodeJb2 } from './jb2/decodeJb2';
 import {
@@ -23,7 +24,7 @@ const QUARTER_TURN_COUNTS: Readonly<Record<number, number>> = { 6: 1, 2: 2, 5: 3
 const INFO_FLAGS_OFFSET = 9;
 
 /** JPEG and JPEG 2000 layers. */
-const UNSUPPORTED_CHUNK_IDS = ['BGjp', 'FGjp', 'BG2k', 'FG2k', 'Smmr'];
+const UNSUPPORTED_CHUNK_IDS = ['BGjp', 'FGjp', 'BG2k', 'FG2k'];
 
 export interface RenderedPage extends Pixmap {
     /** Each side of the stored page is divided by this. */
@@ -46,7 +47,9 @@ function createPageGrid(info: Uint8Array): PageGrid {
 
 function decodeMask(chunks: readonly Chunk[], dictionary: readonly Bitmap[]): readonly Blit[] {
     const jb2Mask = findChunkData(chunks, 'Sjbz');
-    return jb2Mask ? decodeJb2(jb2Mask, dictionary).blits : [];
+    if (jb2Mask) return decodeJb2(jb2Mask, dictionary).blits;
+    const mmrMask = findChunkData(chunks, 'Smmr');
+    return mmrMask ? [{ bitmap: decodeMmr(mmrMask), left: 0, bottom: 0 }] : [];
 }
 
 function decodeInk(chunks: readonly Chunk[], grid: PageGrid): GetInkColor {
