@@ -1,22 +1,24 @@
 import type { SourceTocEntry } from '../../sourceBook';
 import { getPagePath } from '../pageChapters';
 
-const IMAGE_TYPES: Readonly<Record<string, string>> = {
-    avif: 'image/avif',
-    bmp: 'image/bmp',
-    gif: 'image/gif',
-    jpeg: 'image/jpeg',
-    jpg: 'image/jpeg',
-    png: 'image/png',
-    webp: 'image/webp',
-};
+const IMAGE_TYPES = new Map(
+    Object.entries({
+        avif: 'image/avif',
+        bmp: 'image/bmp',
+        gif: 'image/gif',
+        jpeg: 'image/jpeg',
+        jpg: 'image/jpeg',
+        png: 'image/png',
+        webp: 'image/webp',
+    }),
+);
 const EXTENSION_PATTERN = /\.([^./]+)$/;
 const SYSTEM_PATH_PATTERN = /(^|\/)(\.[^./]|__MACOSX\/|@eaDir\/)/;
 
 const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 export function findImageType(path: string): string | undefined {
-    return IMAGE_TYPES[EXTENSION_PATTERN.exec(path)?.[1]?.toLowerCase() ?? ''];
+    return IMAGE_TYPES.get(EXTENSION_PATTERN.exec(path)?.[1]?.toLowerCase() ?? '');
 }
 
 /** Compares segment by segment, without the extension. A directory's pages precede its subdirectories. */
