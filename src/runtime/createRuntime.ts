@@ -22,7 +22,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     const core = await openCore(services);
     const converter = createConverter(core, services);
     const importer = createImporter(core, converter);
-    const searchIndexer = createSearchIndexer(core, services);
+    const searchIndexer = createSearchIndexer(core);
     const speechPlayer = createSpeechPlayer(core, services);
     const syncController = createSyncController(core, services);
 

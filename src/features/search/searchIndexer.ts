@@ -1,10 +1,105 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Core } from '@/core/core';
-import type { Services } from '@/platform/services';
+import {
+    appendIndexEntries,
+    clearSearchIndex,
+    findIndexProgress,
+} from '@/database/searchIndexRepository';
+import { listTextChunks } from '@/database/textChunkRepository';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { createSerialQueue } from '@/utils/serialQueue';
+import { appendOverlap, toIndexText } from './indexText';
+
+/** About 100 KB of text: the longest that the reader can wait for the content database. */
+const CHUNKS_PER_BATCH = 48;
 
 export interface SearchIndexer {
+    /** Why indexing stopped, until it next succeeds. */
+    readonly failure: StoreApi<ErrorCode | null>;
+    /** Indexes in the background from now on, continuing where the last run stopped. */
     start(): void;
+    /** Resolves when every converted book is indexed, or when indexing fails. */
+    indexPendingBooks(): Promise<void>;
+    rebuildIndex(): Promise<void>;
 }
 
-export function createSearchIndexer(_core: Core, _services: Services): SearchIndexer {
-    return { start: () => undefined };
+/** Indexes one batch in one transaction, so a kill loses no more than that. */
+function indexNextBatch(
+    { contentDatabase }: Core,
+    contentId: string,
+): Promise<'unavailable' | 'partial' | 'complete'> {
+    return contentDatabase.runTransaction(async (transaction) => {
+        const progress = await findIndexProgress(transaction, contentId);
+        if (!progress) return 'unavailable';
+        const chunks = await listTextChunks(
+            transaction,
+            contentId,
+            progress.indexedChunkCount,
+            CHUNKS_PER_BATCH + 1,
+        );
+        const bodies = chunks.slice(0, CHUNKS_PER_BATCH).map((chunk, index) => {
+            const nextChunk = chunks[index + 1];
+            return toIndexText(
+                appendOverlap(
+                    chunk.text,
+                    nextChunk?.chapterIndex === chunk.chapterIndex ? nextChunk.text : '',
+                ),
+            );
+        });
+        if (bodies.length > 0) await appendIndexEntries(transaction, progress, bodies);
+        return chunks.length > CHUNKS_PER_BATCH ? 'partial' : 'complete';
+    });
+}
+
+async function indexBook(core: Core, contentId: string): Promise<void> {
+    let state = await indexNextBatch(core, contentId);
+    while (state === 'partial') state = await indexNextBatch(core, contentId);
+    if (state === 'complete')
+        await core.libraryDatabase.run('UPDATE books SET isIndexed = 1 WHERE contentId = ?', [
+            contentId,
+        ]);
+}
+
+export function createSearchIndexer(core: Core): SearchIndexer {
+    const { libraryDatabase, contentDatabase } = core;
+    const failure = createStore<ErrorCode | null>(() => null);
+    const enqueuePass = createSerialQueue();
+    // A rebuild waits for the book being indexed, and not for the rest of the pass.
+    const enqueueBook = createSerialQueue();
+    let queuedPass: Promise<void> | null = null;
+
+    async function runPass(): Promise<void> {
+        queuedPass = null;
+        try {
+            const books = await libraryDatabase.selectAll<{ contentId: string }>(
+                `SELECT contentId FROM books WHERE NOT isIndexed AND searchable AND status = 'ready' AND deletedAt IS NULL ORDER BY addedAt DESC`,
+            );
+            for (const { contentId } of books) await enqueueBook(() => indexBook(core, contentId));
+            failure.setState(null);
+        } catch (error) {
+            failure.setState(getErrorCode(error));
+        }
+    }
+
+    const indexPendingBooks = (): Promise<void> => (queuedPass ??= enqueuePass(runPass));
+
+    return {
+        failure,
+        start() {
+            libraryDatabase.subscribe((tables) => tables.has('books') && void indexPendingBooks());
+            contentDatabase.subscribe(
+                (tables) => tables.has('contents') && void indexPendingBooks(),
+            );
+            void indexPendingBooks();
+        },
+        indexPendingBooks,
+        async rebuildIndex() {
+            await enqueueBook(async () => {
+                // In this order, a kill in between leaves books that look unindexed, never the reverse.
+                await libraryDatabase.run('UPDATE books SET isIndexed = 0 WHERE isIndexed');
+                await contentDatabase.runTransaction(clearSearchIndex);
+            });
+            await indexPendingBooks();
+        },
+    };
 }

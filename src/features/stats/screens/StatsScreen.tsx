@@ -92,7 +92,7 @@ export function StatsScreen() {
                     <Button variant="text" label={t('turnOn')} onPress={enableStats} />
                 </Card>
             )}
-            <SegmentedControl
+            <SegmentedControl<number>
                 accessibilityLabel={t('period')}
                 options={[
                     { value: 1, label: t('today') },

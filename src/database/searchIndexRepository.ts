@@ -1,0 +1,117 @@
+import type { SqlExecutor } from './database';
+import { insertRows, upsertRow } from './sql';
+import { CHUNK_ID_STRIDE } from './textChunkRepository';
+
+/** Enough merging to keep up with one batch of entries. */
+const MERGE_PAGE_COUNT = 100;
+
+export interface IndexProgress {
+    readonly bookNumber: number;
+    readonly indexedChunkCount: number;
+}
+
+/** The first matching chunks of one book. */
+export interface BookHits {
+    readonly bookNumber: number;
+    readonly chunkIds: readonly number[];
+}
+
+export interface HitChunk {
+    readonly contentId: string;
+    readonly chapterIndex: number;
+    readonly startOffset: number;
+    readonly text: string;
+    /** The text of the next chunk of the chapter, into which a phrase can run. */
+    readonly followingText: string;
+}
+
+/** Returns null unless the conversion of `contentId` is complete. */
+export function findIndexProgress(
+    executor: SqlExecutor,
+    contentId: string,
+): Promise<IndexProgress | null> {
+    return executor.selectOne<IndexProgress>(
+        `SELECT bookNumber, coalesce(indexedChunkCount, 0) AS indexedChunkCount
+         FROM contents LEFT JOIN search_progress USING (bookNumber) WHERE contentId = ? AND isComplete`,
+        [contentId],
+    );
+}
+
+/** Indexes `bodies` as the chunks that follow `progress`, and advances it. */
+export async function appendIndexEntries(
+    executor: SqlExecutor,
+    { bookNumber, indexedChunkCount }: IndexProgress,
+    bodies: readonly string[],
+): Promise<void> {
+    const firstChunkId = bookNumber * CHUNK_ID_STRIDE + indexedChunkCount;
+    await insertRows(
+        executor,
+        'search_index',
+        bodies.map((body, index) => ({ rowid: firstChunkId + index, body })),
+    );
+    await executor.run(
+        `INSERT INTO search_index (search_index, rank) VALUES ('merge', ${MERGE_PAGE_COUNT})`,
+    );
+    await upsertRow(executor, 'search_progress', ['bookNumber'], {
+        bookNumber,
+        indexedChunkCount: indexedChunkCount + bodies.length,
+    });
+}
+
+export async function clearSearchIndex(executor: SqlExecutor): Promise<void> {
+    await executor.run(`INSERT INTO search_index (search_index) VALUES ('delete-all')`);
+    await executor.run('DELETE FROM search_progress');
+}
+
+/**
+ * Returns the hits of the newest book before `beforeBookNumber`. It seeks in the index, so its cost
+ * does not grow with the number of hits. A prefix query has no such seek: use `scanBookHits`.
+ */
+export async function seekBookHits(
+    executor: SqlExecutor,
+    expression: string,
+    beforeBookNumber: number,
+    chunkLimit: number,
+): Promise<BookHits | null> {
+    const lastHit = await executor.selectOne<{ chunkId: number }>(
+        'SELECT rowid AS chunkId FROM search_index WHERE search_index MATCH ? AND rowid < CAST(? AS INTEGER) ORDER BY rowid DESC LIMIT 1',
+        [expression, beforeBookNumber * CHUNK_ID_STRIDE],
+    );
+    if (!lastHit) return null;
+    const bookNumber = Math.floor(lastHit.chunkId / CHUNK_ID_STRIDE);
+    const rows = await executor.selectAll<{ chunkId: number }>(
+        `SELECT rowid AS chunkId FROM search_index
+         WHERE search_index MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) ORDER BY rowid LIMIT ?`,
+        [expression, bookNumber * CHUNK_ID_STRIDE, lastHit.chunkId, chunkLimit],
+    );
+    return { bookNumber, chunkIds: rows.map((row) => row.chunkId) };
+}
+
+/** Returns the hits of every book, newest first, from one pass over the index. */
+export async function scanBookHits(
+    executor: SqlExecutor,
+    expression: string,
+    chunkLimit: number,
+): Promise<BookHits[]> {
+    const rows = await executor.selectAll<{ bookNumber: number; chunkIds: string }>(
+        `SELECT bookNumber, (SELECT json_group_array(value) FROM (SELECT value FROM json_each(allChunkIds) LIMIT ?)) AS chunkIds
+         FROM (SELECT rowid / ${CHUNK_ID_STRIDE} AS bookNumber, json_group_array(rowid) AS allChunkIds
+               FROM search_index WHERE search_index MATCH ? GROUP BY bookNumber)
+         ORDER BY bookNumber DESC`,
+        [chunkLimit, expression],
+    );
+    return rows.map((row) => ({ ...row, chunkIds: JSON.parse(row.chunkIds) as number[] }));
+}
+
+export function listHitChunks(
+    executor: SqlExecutor,
+    chunkIds: readonly number[],
+): Promise<HitChunk[]> {
+    return executor.selectAll<HitChunk>(
+        `SELECT contentId, chunk.chapterIndex, chunk.startOffset, chunk.text, coalesce(following.text, '') AS followingText
+         FROM text_chunks AS chunk JOIN contents USING (bookNumber)
+         LEFT JOIN text_chunks AS following ON following.id = chunk.id + 1 AND following.chapterIndex = chunk.chapterIndex
+         WHERE chunk.id IN (SELECT value FROM json_each(?)) ORDER BY chunk.id`,
+        [JSON.stringify(chunkIds)],
+    );
+}
