@@ -1,0 +1,106 @@
+import type { Core } from '@/core/core';
+import { listBookmarks, updateBookmark } from '@/database/bookmarkRepository';
+import { listChapterSummaries } from '@/database/chapterRepository';
+import { readChapterTexts } from '@/database/chapterTextRepository';
+import type { SqlExecutor } from '@/database/database';
+import { listHighlights, updateHighlight } from '@/database/highlightRepository';
+import { findPosition, savePosition } from '@/database/positionRepository';
+import type { Book } from '@/domain/book';
+import { isPageFormat } from '@/domain/formats';
+import { compareLocators, type Locator } from '@/domain/locator';
+import { calculateProgressPct } from '@/domain/progress';
+import { createTextAnchorer, type ChapterText, type TextAnchorer } from '@/domain/reanchor';
+
+export async function readBookText(
+    { contentDatabase }: Core,
+    contentId: string,
+): Promise<ChapterText[]> {
+    const summaries = await listChapterSummaries(contentDatabase, contentId);
+    const texts = await readChapterTexts(contentDatabase, contentId, 0, summaries.length);
+    return summaries.map(({ label }, index) => ({ label, text: texts[index] ?? '' }));
+}
+
+export function describeLocator(chapters: readonly ChapterText[], locator: Locator) {
+    const chapterLengths = chapters.map((chapter) => chapter.text.length);
+    return {
+        locator,
+        chapterLabel: chapters[locator.chapterIndex]?.label || null,
+        progressPct: calculateProgressPct(locator, chapterLengths),
+    };
+}
+
+/**
+ * Re-anchoring is not the user's edit. The smallest step makes the row sync, and still lets a later
+ * edit or deletion on another device win.
+ */
+function advanceModifiedAt({ modifiedAt }: { readonly modifiedAt: number }): number {
+    return modifiedAt + 1;
+}
+
+interface Reanchoring {
+    readonly transaction: SqlExecutor;
+    readonly bookId: string;
+    readonly chapters: readonly ChapterText[];
+    readonly anchorer: TextAnchorer;
+}
+
+async function reanchorHighlights({ transaction, bookId, chapters, anchorer }: Reanchoring) {
+    for (const highlight of await listHighlights(transaction, bookId)) {
+        const { start } = highlight.range;
+        const range = anchorer.findRange({ ...highlight, locator: start });
+        const isDetached = range === null;
+        const hasMoved = range !== null && compareLocators(range.start, start) !== 0;
+        if (!hasMoved && isDetached === highlight.isDetached) continue;
+        const anchor = range && { range, chapterLabel: chapters[range.start.chapterIndex]?.label };
+        const changes = { ...anchor, isDetached };
+        await updateHighlight(transaction, highlight.id, changes, advanceModifiedAt(highlight));
+    }
+}
+
+async function reanchorBookmarks({ transaction, bookId, chapters, anchorer }: Reanchoring) {
+    for (const bookmark of await listBookmarks(transaction, bookId)) {
+        const hasQuote = Boolean(bookmark.quote?.exact);
+        const locator = hasQuote
+            ? anchorer.findPassage(bookmark)
+            : anchorer.estimateLocator(bookmark);
+        const isDetached = locator === null;
+        const hasMoved = locator !== null && compareLocators(locator, bookmark.locator) !== 0;
+        if (!hasMoved && isDetached === bookmark.isDetached) continue;
+        const anchor = locator && { locator, chapterLabel: chapters[locator.chapterIndex]?.label };
+        const changes = { ...anchor, isDetached };
+        await updateBookmark(transaction, bookmark.id, changes, advanceModifiedAt(bookmark));
+    }
+}
+
+async function reanchorPosition(
+    { transaction, bookId, chapters, anchorer }: Reanchoring,
+    hasLengthChanged: boolean,
+) {
+    const position = await findPosition(transaction, bookId);
+    if (!position) return;
+    const locator = anchorer.findPassage(position) ?? anchorer.estimateLocator(position);
+    if (!hasLengthChanged && compareLocators(locator, position.locator) === 0) return;
+    await savePosition(transaction, {
+        ...position,
+        ...describeLocator(chapters, locator),
+        modifiedAt: advanceModifiedAt(position),
+    });
+}
+
+/**
+ * Moves the book's position and marks to their quotes in `chapters`, and detaches the marks whose
+ * text is gone. A row that is still right is not written. `hasLengthChanged` recalculates progress.
+ */
+export async function reanchorMarks(
+    transaction: SqlExecutor,
+    { id: bookId, format }: Pick<Book, 'id' | 'format'>,
+    chapters: readonly ChapterText[],
+    { hasLengthChanged = false } = {},
+): Promise<void> {
+    const reanchoring = { transaction, bookId, chapters, anchorer: createTextAnchorer(chapters) };
+    await reanchorHighlights(reanchoring);
+    // A page keeps its number whatever text is extracted from it.
+    if (isPageFormat(format)) return;
+    await reanchorBookmarks(reanchoring);
+    await reanchorPosition(reanchoring, hasLengthChanged);
+}
