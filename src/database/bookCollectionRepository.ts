@@ -1,0 +1,6 @@
+import { createBookLinkRepository } from './bookLinkRepository';
+
+export const bookCollectionRepository = createBookLinkRepository(
+    'book_collections',
+    'collectionId',
+);

@@ -1,0 +1,3 @@
+import { createBookLinkRepository } from './bookLinkRepository';
+
+export const bookTagRepository = createBookLinkRepository('book_tags', 'tagId');

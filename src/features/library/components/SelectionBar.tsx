@@ -1,0 +1,101 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Hash from 'lucide-react-native/icons/hash';
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { showErrorToast } from '@/components/toast';
+import { Touchable } from '@/components/Touchable';
+import { listBookIds } from '@/database/bookListing';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { FLOATING_SHADOW, useAppTheme } from '@/theme/theme';
+import { setFavorite } from '../editBooks';
+import type { BookDialogRequest } from '../hooks/useBookDialogs';
+
+const MAX_BAR_WIDTH = 440;
+
+interface SelectionBarProps {
+    readonly bookIds: readonly string[];
+    onOpenDialog(request: BookDialogRequest): void;
+}
+
+export function SelectionBar({ bookIds, onOpenDialog }: SelectionBarProps) {
+    const { t } = useTranslation(['library', 'common']);
+    const { core } = useRuntime();
+    const { spacing } = useAppTheme();
+    const { paddingHorizontal, paddingBottom } = useContentPadding(MAX_BAR_WIDTH);
+    const { data: favoriteIds } = useDatabaseQuery({
+        key: ['favoriteBookIds'],
+        tables: ['books'],
+        load: async ({ libraryDatabase }) =>
+            new Set(await listBookIds(libraryDatabase, { kind: 'favorites' })),
+    });
+    const areAllFavorites = bookIds.length > 0 && bookIds.every((id) => favoriteIds?.has(id));
+
+    const actions = [
+        {
+            icon: areAllFavorites ? StarOff : Star,
+            label: t(areAllFavorites ? 'selection.unfavorite' : 'selection.favorite'),
+            onPress: () => setFavorite(core, bookIds, !areAllFavorites).catch(showErrorToast),
+        },
+        {
+            icon: FolderOpen,
+            label: t('action.collections'),
+            onPress: () => onOpenDialog({ kind: 'collection', bookIds }),
+        },
+        {
+            icon: Hash,
+            label: t('action.tags'),
+            onPress: () => onOpenDialog({ kind: 'tag', bookIds }),
+        },
+        {
+            icon: Trash,
+            label: t('common:delete'),
+            color: 'error' as const,
+            onPress: () => onOpenDialog({ kind: 'delete', bookIds }),
+        },
+    ];
+
+    return (
+        <Card
+            role="toolbar"
+            position="absolute"
+            left={paddingHorizontal}
+            right={paddingHorizontal}
+            bottom={paddingBottom - spacing.ms}
+            flexDirection="row"
+            borderRadius="xl"
+            borderColor="track"
+            style={{ boxShadow: FLOATING_SHADOW }}
+        >
+            {actions.map(({ icon, label, color, onPress }) => (
+                <Touchable
+                    key={label}
+                    accessibilityLabel={label}
+                    disabled={bookIds.length === 0}
+                    onPress={onPress}
+                    flex={1}
+                    height={60}
+                    alignItems="center"
+                    justifyContent="center"
+                    gap="xxs"
+                >
+                    <Icon icon={icon} color={color} />
+                    <Text
+                        variant="small"
+                        color={color ?? 'text'}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.2}
+                    >
+                        {label}
+                    </Text>
+                </Touchable>
+            ))}
+        </Card>
+    );
+}

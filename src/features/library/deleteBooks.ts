@@ -1,0 +1,18 @@
+import type { Core } from '@/core/core';
+import { removeContent } from '@/core/removeContent';
+import { tombstoneBook, type ReleasedContent } from '@/database/tombstoneBook';
+
+/** Deletes all of the books or none, then removes their files, converted output and search index. */
+export async function deleteBooks(core: Core, bookIds: readonly string[]): Promise<void> {
+    const deletedAt = core.clock.now();
+    const releasedContents = await core.libraryDatabase.runTransaction(async (transaction) => {
+        const contents: ReleasedContent[] = [];
+        for (const bookId of bookIds) {
+            const content = await tombstoneBook(transaction, bookId, deletedAt);
+            if (content) contents.push(content);
+        }
+        return contents;
+    });
+    for (const { contentId, format } of releasedContents)
+        await removeContent(core, contentId, format);
+}
