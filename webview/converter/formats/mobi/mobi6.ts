@@ -15,6 +15,16 @@ async function listContentSections(book: MobiBook): Promise<number[]> {
     return indexes;
 }
 
+/** In MOBI 6 a block's `width` is its first-line indent, and its `height` is its top margin. */
+function convertSpacing(block: HTMLElement): void {
+    const indent = block.getAttribute('width') ?? '';
+    // A hanging indent relies on a left margin that the file does not state.
+    block.style.textIndent = indent.startsWith('-') ? '0' : indent;
+    block.style.marginTop = block.getAttribute('height') ?? '';
+    block.removeAttribute('width');
+    block.removeAttribute('height');
+}
+
 /** MOBI 6 is one HTML text, whose links are byte offsets and whose images are record numbers. */
 export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<SourceBook, 'metadata'>> {
     const sectionIndexes = await listContentSections(book);
@@ -34,11 +44,7 @@ export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<Source
         for (const image of document.querySelectorAll('img[recindex]')) {
             image.setAttribute('src', String(Number(image.getAttribute('recindex'))));
         }
-        // In MOBI 6 these attributes are a paragraph's indent and top margin.
-        for (const block of document.querySelectorAll('p, div, blockquote')) {
-            block.removeAttribute('width');
-            block.removeAttribute('height');
-        }
+        document.querySelectorAll<HTMLElement>('p, div, blockquote').forEach(convertSpacing);
         return document;
     }
 

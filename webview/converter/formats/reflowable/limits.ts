@@ -14,3 +14,6 @@ export const MAX_SHEET_PART_SIZE = 128 * MEBIBYTE;
 
 /** In characters. Text that runs this long without a heading continues in a new chapter. */
 export const MAX_CHAPTER_LENGTH = 200_000;
+
+/** Cells with a value in one sheet. */
+export const MAX_CELL_COUNT = 1_000_000;

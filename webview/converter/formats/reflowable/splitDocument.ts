@@ -50,11 +50,15 @@ function unwrapHeading(heading: Element): void {
     }
 }
 
-function isEmptyAnchor(node: Node): boolean {
+function isBlank(node: Node): boolean {
     return (
         !node.textContent?.trim() &&
         !(node instanceof Element && node.matches('img, svg, :has(img, svg)'))
     );
+}
+
+function hasLinkTarget(node: Node): boolean {
+    return node instanceof Element && node.matches('[id], [name], :has([id], [name])');
 }
 
 function groupNodes(body: HTMLElement, headings: ReadonlySet<Node>): Node[][] {
@@ -63,8 +67,11 @@ function groupNodes(body: HTMLElement, headings: ReadonlySet<Node>): Node[][] {
     let textLength = 0;
     for (const node of Array.from(body.childNodes)) {
         if (textLength >= (headings.has(node) ? MIN_CHAPTER_LENGTH : MAX_CHAPTER_LENGTH)) {
-            // Link targets just before a heading belong to the heading's chapter.
-            group = group.splice(group.findLastIndex((previous) => !isEmptyAnchor(previous)) + 1);
+            // Of the blank nodes before a heading, only link targets are kept, in its chapter.
+            const blankNodes = group.splice(
+                group.findLastIndex((previous) => !isBlank(previous)) + 1,
+            );
+            group = blankNodes.filter(hasLinkTarget);
             groups.push(group);
             textLength = 0;
         }

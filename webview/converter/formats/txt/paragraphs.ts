@@ -26,9 +26,13 @@ function measureIndent(line: string): number {
 function detectWrapWidth(lines: readonly string[]): number | null {
     const step = Math.ceil(lines.length / SAMPLE_LINE_COUNT) | 1;
     const sample = lines.filter((line, index) => index % step === 0 && line !== '');
-    const widths = sample.map(measureWidth).sort((first, second) => first - second);
-    const wrapWidth = widths[Math.floor(widths.length * 0.9)] ?? 0;
-    if (wrapWidth < MIN_WRAP_WIDTH || wrapWidth > MAX_WRAP_WIDTH) return null;
+    const widths = sample
+        .map(measureWidth)
+        .filter((width) => width >= MIN_WRAP_WIDTH)
+        .sort((first, second) => first - second);
+    // The upper quartile is not moved by a few overlong lines.
+    const wrapWidth = widths[Math.floor((widths.length - 1) * 0.75)];
+    if (!wrapWidth || wrapWidth > MAX_WRAP_WIDTH) return null;
 
     const fullLines = sample.filter(
         (line) => Math.abs(measureWidth(line) - wrapWidth) <= wrapWidth * 0.15,
@@ -59,7 +63,8 @@ function isContinuation(previousLine: string, line: string, wrapWidth: number): 
 }
 
 function getJoinSeparator(previousLine: string, text: string): string {
-    const isUnspaced = UNSPACED_SCRIPT.test(previousLine.slice(-1) + text.charAt(0));
+    const boundary = previousLine.slice(-1) + text.charAt(0);
+    const isUnspaced = UNSPACED_SCRIPT.test(boundary) && !/[a-z]/i.test(boundary);
     return isUnspaced || /\p{L}-$/u.test(previousLine.slice(-2)) ? '' : ' ';
 }
 

@@ -36,6 +36,12 @@ test('starts a paragraph at an indent in hard-wrapped text without blank lines',
     expect(html?.match(/<p>/g)).toHaveLength(3);
 });
 
+test('joins hard-wrapped lines although one is overlong', async () => {
+    const lines = [`And so, for the fortieth year: ${WRAPPED_LINES[0]}`, ...WRAPPED_LINES.slice(1)];
+
+    expect(await renderChapters(lines.join('\n'))).toEqual([`<p>${lines.join(' ')}</p>`]);
+});
+
 test('keeps the lines of verse in hard-wrapped text', async () => {
     expect(await renderAfterWrappedProse('  The sea is grey,\n  the gulls are gone')).toBe(
         '<p>The sea is grey,<br>the gulls are gone</p>',

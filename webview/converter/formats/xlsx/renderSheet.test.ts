@@ -68,7 +68,7 @@ test('shows each row of a wide sheet as labelled fields', () => {
     const header = buildRow(1, { A: 'Name', B: 'b', C: 'c', D: 'd', E: 'e', F: 'City' });
 
     expect(render(header + buildRow(2, { A: 'Ann', F: 'Oslo' }))).toContain(
-        '<p>Name: Ann<br>City: Oslo</p>',
+        '<p><b>Name:</b> Ann<br><b>City:</b> Oslo</p>',
     );
 });
 

@@ -1,10 +1,10 @@
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { escapeHtml } from '../reflowable/escapeHtml';
+import { MAX_CELL_COUNT } from '../reflowable/limits';
 import type { Cell, Sheet } from './parseSheet';
 
 /** A phone shows about this many columns. Each row of a wider sheet becomes a list of fields. */
 const MAX_TABLE_COLUMN_COUNT = 5;
-const MAX_CELL_COUNT = 1_000_000;
 const MAX_LABEL_LENGTH = 80;
 
 type Row = readonly [rowNumber: number, cells: readonly Cell[]];
@@ -59,7 +59,7 @@ function renderRecords(rows: readonly Row[], columnCount: number): string {
             }
             const fields = cells.map(
                 (cell) =>
-                    `${labels.get(cell.columnIndex) ?? formatColumnName(cell.columnIndex)}: ${renderText(cell)}`,
+                    `<b>${labels.get(cell.columnIndex) ?? formatColumnName(cell.columnIndex)}:</b> ${renderText(cell)}`,
             );
             return `<p>${fields.join('<br>')}</p>`;
         })
