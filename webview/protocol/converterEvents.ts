@@ -75,7 +75,8 @@ const appCallSchema = z.discriminatedUnion('name', [
     z.object({
         name: z.literal('extractZip'),
         path: z.string(),
-        entries: z.array(z.object({ entryPath: z.string(), outputPath: z.string() })),
+        entryPath: z.string(),
+        outputPath: z.string(),
     }),
 ]);
 

@@ -1,9 +1,10 @@
-import { PART_SIZE, type ConverterJob } from '@webview/protocol/converterCommands';
+import type { ConverterJob } from '@webview/protocol/converterCommands';
+import { PART_SIZE } from '@webview/protocol/converterLimits';
 import type { AppCall } from '@webview/protocol/converterEvents';
 import type { Core } from '@/core/core';
 import type { ArchiveServices } from '@/platform/archives';
 import type { StoreBatch } from './batchStore';
-import { extractZip, listZip } from './nativeZip';
+import { extractZipEntry, listZip } from './nativeZip';
 
 export interface CallContext {
     readonly core: Core;
@@ -65,7 +66,7 @@ export async function performCall(context: CallContext, call: AppCall): Promise<
         case 'listZip':
             return listZip(services, call.path);
         case 'extractZip':
-            for (const entry of call.entries) assertWritable(context, entry.outputPath);
-            return extractZip(core, services, call.path, call.entries);
+            assertWritable(context, call.outputPath);
+            return extractZipEntry(core, services, call);
     }
 }

@@ -1,4 +1,5 @@
-import { LARGE_FILE_SIZE, type ConverterJob } from '@webview/protocol/converterCommands';
+import type { ConverterJob } from '@webview/protocol/converterCommands';
+import { LARGE_FILE_SIZE } from '@webview/protocol/converterLimits';
 import { conversionResultSchema, inspectionSchema } from '@webview/protocol/converterEvents';
 import type { Core } from '@/core/core';
 import { AppError, getErrorCode } from '@/domain/errors';

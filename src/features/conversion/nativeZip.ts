@@ -26,22 +26,18 @@ export async function listZip(services: ArchiveServices, zipPath: string): Promi
     return distinctPaths.size === entries.length ? entries : null;
 }
 
-export async function extractZip(
+export async function extractZipEntry(
     core: Core,
     services: ArchiveServices,
-    zipPath: string,
-    entries: readonly { entryPath: string; outputPath: string }[],
+    { path, entryPath, outputPath }: { path: string; entryPath: string; outputPath: string },
 ): Promise<void> {
-    const entryPaths = entries.map((entry) => entry.entryPath);
-    const unsafePath = entryPaths.find((entryPath) => !isSafeEntryPath(entryPath));
-    if (unsafePath !== undefined)
-        throw new AppError('fileDamaged', `entryPath "${unsafePath}" is not a safe path`);
+    if (!isSafeEntryPath(entryPath))
+        throw new AppError('fileDamaged', `entryPath "${entryPath}" is not a safe path`);
 
     const directory = getTemporaryPath(core.createId());
     try {
-        await services.extractZipEntries(zipPath, entryPaths, directory);
-        for (const { entryPath, outputPath } of entries)
-            await core.files.moveFile(`${directory}/${entryPath}`, outputPath);
+        await services.extractZipEntries(path, [entryPath], directory);
+        await core.files.moveFile(`${directory}/${entryPath}`, outputPath);
     } catch (error) {
         throw new AppError(getErrorCode(error, 'fileDamaged'), String(error), { cause: error });
     } finally {

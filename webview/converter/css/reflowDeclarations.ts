@@ -18,49 +18,15 @@ const KEYWORD_SIZES_PX: Record<string, number> = {
     'xx-large': 32,
     'xxx-large': 48,
 };
-const TEXT_COLOR_PATTERN =
-    /^(color|-webkit-text-fill-color|(border-[a-z-]+|text-decoration|text-emphasis)-color)$/;
-const REMOVED_PROPERTY_PATTERN =
-    /^(background-image|text-shadow|color-scheme|column-(count|width))$/;
-const ROOT_PROPERTY_PATTERN = /^(font-size|line-height|color|background-.*)$/;
-/** Below this spread between its channels, a colour is black, white or grey. */
-const MIN_CHROMA = 48;
+const THEME_PROPERTY_PATTERN = /(^|-)color$|^(background-image|text-shadow|color-scheme)$/;
+// Columns of the book's own would fight the columns that are the reader's pages.
+const COLUMN_PROPERTY_PATTERN = /^column-(count|width)$/;
 
 export interface ReflowOptions {
-    /** The rule styles the html or body element, whose size and colours are the reader's. */
+    /** The rule styles the html or body element, whose font size is the reader's. */
     readonly isRoot: boolean;
     /** The size of the book's `rem` relative to the default. */
     readonly remScale: number;
-}
-
-const colorContext = document.createElement('canvas').getContext('2d');
-
-/** Returns red, green and blue from 0 to 255 and alpha from 0 to 1. A keyword gives black. */
-function parseColor(value: string): number[] {
-    if (!colorContext) return [0, 0, 0];
-    colorContext.fillStyle = 'black';
-    colorContext.fillStyle = value;
-    const color = colorContext.fillStyle;
-    return color.startsWith('#')
-        ? (color.match(/\w\w/g) ?? []).map((channel) => parseInt(channel, 16))
-        : (color.match(/[\d.]+/g) ?? []).map(Number);
-}
-
-/** Grey follows the theme. A hue is blended with the theme's text colour, so it stays legible. */
-function adaptTextColor(value: string): string {
-    const [red = 0, green = 0, blue = 0, alpha = 1] = parseColor(value);
-    if (alpha === 0) return value;
-    const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
-    return chroma < MIN_CHROMA ? 'currentcolor' : `color-mix(in srgb, ${value} 45%, currentcolor)`;
-}
-
-/** White disappears. Any other background becomes a tint, over which the theme's text is legible. */
-function adaptBackgroundColor(value: string): string | null {
-    if (/^(initial|inherit|unset|revert)/.test(value)) return value;
-    const [red = 0, green = 0, blue = 0, alpha = 1] = parseColor(value);
-    if (alpha === 0 || Math.min(red, green, blue) > 250) return 'transparent';
-    const isGrey = Math.max(red, green, blue) - Math.min(red, green, blue) < MIN_CHROMA;
-    return isGrey ? 'rgba(128, 128, 128, 0.14)' : `rgba(${red}, ${green}, ${blue}, 0.2)`;
 }
 
 /** Returns a font size relative to the default, or null if `value` is not a plain size. */
@@ -88,11 +54,9 @@ export function adaptDeclaration(
     value: string,
     { isRoot, remScale }: ReflowOptions,
 ): string | null {
-    if (REMOVED_PROPERTY_PATTERN.test(property)) return null;
-    if (isRoot && ROOT_PROPERTY_PATTERN.test(property)) return null;
-    if (property === 'font-size') return adaptFontSize(value, remScale);
+    if (THEME_PROPERTY_PATTERN.test(property) || COLUMN_PROPERTY_PATTERN.test(property))
+        return null;
+    if (property === 'font-size') return isRoot ? null : adaptFontSize(value, remScale);
     if (property === 'line-height') return /\d(px|pt|pc|in|cm|mm)/.test(value) ? null : value;
-    if (property === 'position') return value === 'fixed' ? null : value;
-    if (property === 'background-color') return adaptBackgroundColor(value);
-    return TEXT_COLOR_PATTERN.test(property) ? adaptTextColor(value) : value;
+    return property === 'position' && value === 'fixed' ? null : value;
 }

@@ -58,8 +58,7 @@ async function sanitizeDeclarations(
         let value: string | null = style.getPropertyValue(property);
         if (reflowOptions && value) value = adaptDeclaration(property, value, reflowOptions);
         if (value?.includes('(')) value = await rewriteUrls(value, context);
-        const keepsPriority =
-            !reflowOptions || !/^(font|line-height|color|background)/.test(property);
+        const keepsPriority = !reflowOptions || !/^(font|line-height)/.test(property);
         const priority = keepsPriority && style.getPropertyPriority(property) ? '!important' : '';
         if (value) declarations.push(`${CSS.escape(property)}:${value}${priority}`);
     }

@@ -2,7 +2,7 @@ import { findFormatByFileName, type BookFormat } from '@/domain/formats';
 import type { Archive } from '../archives/archive';
 import type { SourceArchiveEntry } from '../sourceBook';
 
-const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\.(?!\.?\/)|(Thumbs\.db|desktop\.ini)$)/i;
+const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|@eaDir\/|\.(?!\.?\/)|(Thumbs\.db|desktop\.ini)$)/i;
 const IMAGE_PATTERN = /\.(jpe?g|png|gif|webp|avif|bmp)$/i;
 const METADATA_PATTERN = /\.(xml|json|nfo|sfv|diz|url|md5|acbf)$/i;
 /** A text file up to this size among many images holds credits, not a book. */

@@ -21,6 +21,6 @@ export function allocateScratchFile(): FileLocation {
 }
 
 /** Never rejects: the app removes the whole directory when it unmounts the page. */
-export async function removeScratchFile({ path }: FileLocation): Promise<void> {
+export async function removeScratchFile({ path }: Pick<FileLocation, 'path'>): Promise<void> {
     await callApp({ name: 'removeFile', path }).catch(() => undefined);
 }

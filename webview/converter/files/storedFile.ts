@@ -1,4 +1,5 @@
-import { LARGE_FILE_SIZE, PART_SIZE, type InputFile } from '@webview/protocol/converterCommands';
+import type { InputFile } from '@webview/protocol/converterCommands';
+import { LARGE_FILE_SIZE, PART_SIZE } from '@webview/protocol/converterLimits';
 import { AppError } from '@/domain/errors';
 import { callApp } from '../appClient';
 import type { SourceFile } from '../sourceBook';

@@ -1,22 +1,14 @@
 import type { FileWrite } from '@webview/protocol/converterEvents';
 import { callApp } from '../appClient';
+import { toByteString } from '../formats/reflowable/byteString';
 import type { Bytes } from './loadBytes';
 
 /** Encodes to 1 MiB of base64. */
 const WRITE_SIZE = 768 * 1024;
-const ARGUMENT_COUNT = 0x2000;
 
 export function encodeBase64(bytes: Bytes): string {
     // Native from Safari 18.2 and Chromium 140, and many times faster.
-    if ('toBase64' in Uint8Array.prototype) return bytes.toBase64();
-    let binary = '';
-    for (let offset = 0; offset < bytes.length; offset += ARGUMENT_COUNT)
-        binary += Reflect.apply(
-            String.fromCharCode,
-            null,
-            bytes.subarray(offset, offset + ARGUMENT_COUNT),
-        );
-    return btoa(binary);
+    return bytes.toBase64?.() ?? btoa(toByteString(bytes));
 }
 
 /** Splits `bytes` into writes that each fit one message. */

@@ -1,7 +1,8 @@
 import type { Anchor } from '@/domain/content';
+import { escapeHtml } from '../formats/reflowable/escapeHtml';
 import { cleanLabel, removeUnstorableCharacters } from '../text/cleanText';
 import { VOID_ELEMENTS } from './parseHtml';
-import { escapeAttribute, escapeText, type Token } from './tokens';
+import { escapeText, type Token } from './tokens';
 import { TokenWriter } from './tokenWriter';
 
 export interface Heading {
@@ -47,7 +48,7 @@ function serializeAttributes(element: Element): string {
         attributes.set(RENAMED_ATTRIBUTES.get(name) ?? name, element.getAttribute(name) ?? '');
     }
     let html = '';
-    for (const [name, value] of attributes) html += ` ${name}="${escapeAttribute(value)}"`;
+    for (const [name, value] of attributes) html += ` ${name}="${escapeHtml(value)}"`;
     return removeUnstorableCharacters(html);
 }
 

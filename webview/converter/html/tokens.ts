@@ -1,4 +1,5 @@
 import { RESOURCE_URL_PREFIX } from '@/domain/content';
+import { escapeHtml } from '../formats/reflowable/escapeHtml';
 
 export interface OpenToken {
     readonly kind: 'open';
@@ -20,20 +21,10 @@ export type Token =
     | { readonly kind: 'close' }
     | { readonly kind: 'image' | 'markup'; readonly html: string };
 
-const ESCAPES: Record<string, string> = {
-    '&': '&amp;',
-    '<': '&lt;',
-    '>': '&gt;',
-    '"': '&quot;',
-    // The reader page replaces this prefix in the HTML, which must not change the book's text.
-    [RESOURCE_URL_PREFIX]: RESOURCE_URL_PREFIX.replace(':', '&#58;'),
-};
-const TEXT_ESCAPE_PATTERN = new RegExp(`[&<>]|${RESOURCE_URL_PREFIX}`, 'g');
-
+/** The reader page replaces the resource prefix in the HTML, which must not change the text. */
 export function escapeText(text: string): string {
-    return text.replace(TEXT_ESCAPE_PATTERN, (match) => ESCAPES[match] ?? match);
-}
-
-export function escapeAttribute(value: string): string {
-    return value.replace(/[&<>"]/g, (match) => ESCAPES[match] ?? match);
+    return escapeHtml(text).replaceAll(
+        RESOURCE_URL_PREFIX,
+        RESOURCE_URL_PREFIX.replace(':', '&#58;'),
+    );
 }

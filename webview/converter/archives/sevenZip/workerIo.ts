@@ -1,0 +1,113 @@
+import { PART_SIZE } from '@webview/protocol/converterLimits';
+import { concatenateBytes, type Bytes } from '../../files/loadBytes';
+import { getCheckpointSuffix, getPartSuffix, type WorkerEvent, type WorkerSetup } from './messages';
+
+const POLL_INTERVAL_MS = 5;
+const CACHED_PART_COUNT = 2;
+const MAX_HEADER_READ_SIZE = 1024;
+const MAX_CACHED_HEADER_COUNT = 20_000;
+const OUTPUT_CHUNK_SIZE = 3 * 1024 ** 2;
+const CHUNKS_PER_CHECKPOINT = 3;
+
+export function postEvent(event: WorkerEvent): void {
+    postMessage(event, { transfer: event.type === 'output' ? [event.bytes.buffer] : [] });
+}
+
+function loadIfPresent(uri: string): Bytes | null {
+    const request = new XMLHttpRequest();
+    request.open('GET', uri, false);
+    request.responseType = 'arraybuffer';
+    try {
+        request.send();
+    } catch {
+        return null;
+    }
+    const bytes = new Uint8Array((request.response as ArrayBuffer | null) ?? new ArrayBuffer(0));
+    return request.status < 400 && bytes.length > 0 ? bytes : null;
+}
+
+/**
+ * 7-Zip runs synchronously, so the worker can receive no message, and a `file://` page has no
+ * shared memory to wait on. A file that appears is the only signal. The page ends the wait, if the
+ * app fails, by terminating the worker.
+ */
+function waitForFile(uri: string): Bytes {
+    for (;;) {
+        const bytes = loadIfPresent(uri);
+        if (bytes) return bytes;
+        const retryAt = performance.now() + POLL_INTERVAL_MS;
+        while (performance.now() < retryAt);
+    }
+}
+
+/** Returns a function that reads up to `length` bytes, and fewer at the end of a part. */
+export function createInputReader({
+    bytes,
+    size,
+    uriPrefix,
+}: WorkerSetup): (offset: number, length: number) => Bytes {
+    if (bytes) return (offset, length) => bytes.subarray(offset, offset + length);
+    const parts = new Map<number, Bytes>();
+    // Every command reads every RAR header, and they lie throughout the file.
+    const headers = new Map<string, Bytes>();
+
+    function loadPart(partIndex: number): Bytes {
+        let part = parts.get(partIndex);
+        if (!part) {
+            postEvent({ type: 'partRequest', partIndex });
+            part = waitForFile(uriPrefix + getPartSuffix(partIndex));
+            const [oldestIndex = 0] = parts.keys();
+            if (parts.size === CACHED_PART_COUNT) parts.delete(oldestIndex);
+            parts.set(partIndex, part);
+        }
+        return part;
+    }
+
+    return (offset, length) => {
+        if (offset >= size) return new Uint8Array();
+        const key = `${offset}:${length}`;
+        const header = headers.get(key);
+        if (header) return header;
+        const partOffset = offset % PART_SIZE;
+        const range = loadPart(Math.floor(offset / PART_SIZE)).subarray(
+            partOffset,
+            partOffset + length,
+        );
+        if (length <= MAX_HEADER_READ_SIZE && headers.size < MAX_CACHED_HEADER_COUNT)
+            headers.set(key, range.slice());
+        return range;
+    };
+}
+
+export interface OutputWriter {
+    write(bytes: Bytes): void;
+    flush(): void;
+}
+
+/** Posts output in chunks, and blocks while the page is more than one checkpoint behind. */
+export function createOutputWriter({ uriPrefix }: WorkerSetup): OutputWriter {
+    const pendingWrites: Bytes[] = [];
+    let pendingSize = 0;
+    let chunkCount = 0;
+
+    function flush(): void {
+        postEvent({ type: 'output', bytes: concatenateBytes(pendingWrites.splice(0)) });
+        pendingSize = 0;
+    }
+
+    return {
+        write(bytes) {
+            pendingWrites.push(bytes.slice());
+            pendingSize += bytes.length;
+            if (pendingSize < OUTPUT_CHUNK_SIZE) return;
+            flush();
+            chunkCount += 1;
+            if (chunkCount % CHUNKS_PER_CHECKPOINT !== 0) return;
+            const checkpointIndex = chunkCount / CHUNKS_PER_CHECKPOINT;
+            postEvent({ type: 'checkpoint', checkpointIndex });
+            if (checkpointIndex > 1)
+                waitForFile(uriPrefix + getCheckpointSuffix(checkpointIndex - 1));
+        },
+        flush,
+    };
+}
