@@ -16,7 +16,7 @@ declare global {
 }
 
 /** The converter's PDF bundle already contains pdf.js, which saves Metro from compiling it. */
-const PDF_SCRIPT_PATH = '/generated/pages/formats/pdf.js';
+const PDF_SCRIPT_PATH = '/generated/pages/converter/pdf.js';
 const PAGES_PATH = '/generated/pages/';
 const PAGE_GAP = 8;
 

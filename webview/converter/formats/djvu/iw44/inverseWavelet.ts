@@ -14,6 +14,7 @@ export interface Plane {
 
 /** Parallel rows or columns of a plane. The steps are distances in `samples`. */
 interface LineGroup {
+    readonly isRows: boolean;
     readonly start: number;
     readonly lineCount: number;
     readonly lineStep: number;
@@ -55,18 +56,30 @@ function arrangeCoefficients(store: CoefficientStore, reduction: number): Plane 
     return { width, height, samples };
 }
 
-/** Updates the even samples from their odd neighbours. A neighbour outside the line counts as 0. */
+/**
+ * Returns the distance from sample `k` to the odd sample `index`, or 0 where that counts as zero.
+ * In a row of 4 to 7 samples, the reference encoder repeats the last odd sample up to index 7. The
+ * specification does not say so, but narrow layers in real files decode wrongly without it.
+ */
+function findNeighborStep(group: LineGroup, k: number, index: number): number {
+    const { sampleCount, sampleStep, isRows } = group;
+    if (index >= 0 && index < sampleCount) return (index - k) * sampleStep;
+    const isRepeated = isRows && sampleCount >= 4 && index > 0 && index <= 7;
+    return isRepeated ? ((sampleCount < 6 ? 3 : 5) - k) * sampleStep : 0;
+}
+
+/** Updates the even samples from their odd neighbours. */
 function liftLines(samples: Int16Array, group: LineGroup): void {
     const { lineCount, lineStep, sampleCount, sampleStep } = group;
     for (let k = 0; k < sampleCount; k += 2) {
         const start = group.start + k * sampleStep;
+        const farBefore = findNeighborStep(group, k, k - 3);
+        const before = findNeighborStep(group, k, k - 1);
+        const after = findNeighborStep(group, k, k + 1);
+        const farAfter = findNeighborStep(group, k, k + 3);
         for (let i = start; i < start + lineCount * lineStep; i += lineStep) {
-            const near =
-                (k >= 1 ? samples[i - sampleStep]! : 0) +
-                (k + 1 < sampleCount ? samples[i + sampleStep]! : 0);
-            const far =
-                (k >= 3 ? samples[i - 3 * sampleStep]! : 0) +
-                (k + 3 < sampleCount ? samples[i + 3 * sampleStep]! : 0);
+            const near = (before && samples[i + before]!) + (after && samples[i + after]!);
+            const far = (farBefore && samples[i + farBefore]!) + (farAfter && samples[i + farAfter]!);
             samples[i]! -= (9 * near - far + 16) >> 5;
         }
     }
@@ -101,6 +114,7 @@ export function reconstructPlane(store: CoefficientStore, reduction: number): Pl
         const rowCount = Math.ceil(plane.height / scale);
         const rowStep = scale * plane.width;
         transformLines(plane.samples, {
+            isRows: false,
             start: 0,
             lineCount: columnCount,
             lineStep: scale,
@@ -109,6 +123,7 @@ export function reconstructPlane(store: CoefficientStore, reduction: number): Pl
         });
         for (let row = 0; row < rowCount; row += ROW_GROUP_SIZE) {
             transformLines(plane.samples, {
+                isRows: true,
                 start: row * rowStep,
                 lineCount: Math.min(ROW_GROUP_SIZE, rowCount - row),
                 lineStep: rowStep,
