@@ -7,7 +7,7 @@ import { buildSpreads } from '@/features/reader/imagePager/pageLayout';
 import { ScrollingViewport } from '@/features/reader/imagePager/ScrollingViewport';
 import { useAspectRatios } from '@/features/reader/imagePager/useAspectRatios';
 import type { PdfPageViewProps, PdfServices } from '@/platform/pdf';
-import { createPdfOptions } from '@webview/converter/formats/pdf/pdfOptions';
+import { createPdfOptions, PDF_WORKER_NAME } from '@webview/converter/formats/pdf/pdfOptions';
 import { PdfCanvasPage } from './PdfCanvasPage';
 
 declare global {
@@ -27,6 +27,7 @@ async function openPdf(url: string, password?: string): Promise<PdfJs.PDFDocumen
             document.head.append(Object.assign(script, { src: PDF_SCRIPT_PATH, onload, onerror }));
         });
     }
+    globalThis.pdfjsLib!.GlobalWorkerOptions.workerSrc = `${PAGES_PATH}${PDF_WORKER_NAME}.js`;
     const options = createPdfOptions(location.origin + PAGES_PATH);
     return globalThis.pdfjsLib!.getDocument({ ...options, url, password }).promise;
 }

@@ -1,6 +1,7 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
-import { PDF_ASSET_DIRECTORY } from '../converter/formats/pdf/pdfOptions';
+import { PDF_ASSET_DIRECTORY, PDF_WORKER_NAME } from '../converter/formats/pdf/pdfOptions';
+import { bundleScripts } from './bundleScripts';
 import { PAGES_DIRECTORY, resolveProjectPath } from './paths';
 
 const ASSET_PATHS = [
@@ -12,8 +13,9 @@ const ASSET_PATHS = [
     'wasm/LICENSE_OPENJPEG',
 ];
 
-/** Copies the character maps, fonts and image decoders that pdf.js loads on demand. */
+/** Writes the worker, character maps, fonts and image decoders that pdf.js loads on demand. */
 export async function buildPdfAssets(): Promise<void> {
+    await bundleScripts({ [PDF_WORKER_NAME]: 'pdfjs-dist/legacy/build/pdf.worker.mjs' });
     for (const assetPath of ASSET_PATHS) {
         await cp(
             resolveProjectPath('node_modules/pdfjs-dist', assetPath),

@@ -1,5 +1,6 @@
 /** Relative to the pages directory. */
 export const PDF_ASSET_DIRECTORY = 'pdf-assets';
+export const PDF_WORKER_NAME = `${PDF_ASSET_DIRECTORY}/worker`;
 
 /** Returns the pdf.js options that keep it on the bundled assets and away from `eval`. */
 export function createPdfOptions(pageUrl: string) {

@@ -74,10 +74,14 @@ function classifyBreak(
     if (Math.abs(next.fontSize / line.fontSize - 1) > 0.12) return 'paragraph';
     if (spacing > metrics.lineSpacing * 1.25) return 'paragraph';
     if (line.fontSize > metrics.bodyFontSize * 1.15) return spacing > 0 ? 'wrap' : 'paragraph';
+    if (line.isTableRow || next.isTableRow) return 'line';
 
     const isShort = endsEarly(lines, index, metrics);
-    if (LIST_MARKER_PATTERN.test(next.text) && (endsSentence || isShort)) return 'paragraph';
-    if (!endsSentence && /^\p{Ll}/u.test(next.text)) return 'wrap';
+    const endsClause = endsSentence || /[,;]$/.test(line.text);
+    if (LIST_MARKER_PATTERN.test(next.text) && (endsClause || isShort)) return 'paragraph';
+    // Beside a picture every line is short, so a sentence continues unless the next line is far longer.
+    const isFarShorter = line.right - line.left < 0.6 * (next.right - next.left);
+    if (!endsSentence && !isFarShorter && /^\p{Ll}/u.test(next.text)) return 'wrap';
     // A negative spacing is the step from the foot of one column to the head of the next.
     if (spacing < 0) return endsSentence || isShort ? 'paragraph' : 'wrap';
     const indent = next.isRightToLeft ? line.right - next.right : next.left - line.left;

@@ -9,12 +9,18 @@ export interface TextRun {
 }
 
 /** A whole line of one column. */
-export type TextLine = TextRun;
+export interface TextLine extends TextRun {
+    /** A row of a table or of a contents list, which never wraps into its neighbours. */
+    readonly isTableRow?: true;
+}
 
 // Distances are in multiples of the font size.
 const MIN_SPACE_WIDTH = 0.12;
 const MIN_GUTTER_WIDTH = 1;
+const MIN_CELL_GAP = 2.5;
 const MAX_BASELINE_SHIFT = 0.6;
+
+const DOT_LEADER_PATTERN = /( ?\.){5,} ?(?=\S{1,6}$)/;
 
 const MIN_COLUMN_LINE_LENGTH = 20;
 const MIN_COLUMN_LINE_COUNT = 4;
@@ -44,7 +50,7 @@ function groupRuns(
 }
 
 /** The longest run gives the line its baseline, size and direction: the rest may be superscripts. */
-function mergeRuns(runs: readonly TextRun[]): TextLine {
+function mergeRuns(runs: readonly TextRun[]): TextRun {
     const longestRun = runs.reduce((a, b) => (b.text.length > a.text.length ? b : a));
     const orderedRuns = longestRun.isRightToLeft ? [...runs].sort((a, b) => b.left - a.left) : runs;
     const texts = orderedRuns.map((run, index) => {
@@ -86,6 +92,15 @@ function orderByColumn(fragments: readonly TextRun[], edge: number): TextRun[] {
     ]);
 }
 
+function createLine(fragments: readonly TextRun[]): TextLine {
+    const line = mergeRuns(fragments);
+    const text = line.text.replace(DOT_LEADER_PATTERN, ' … ');
+    const hasCells = fragments
+        .slice(1)
+        .some((fragment, index) => measureGap(fragments[index]!, fragment) > MIN_CELL_GAP);
+    return hasCells || text !== line.text ? { ...line, text, isTableRow: true } : line;
+}
+
 /** Returns the lines of a page in reading order, which in most files is the drawing order. */
 export function buildTextLines(runs: readonly TextRun[]): TextLine[] {
     const fragments = groupRuns(
@@ -94,5 +109,5 @@ export function buildTextLines(runs: readonly TextRun[]): TextLine[] {
     ).map(mergeRuns);
     const edge = findSecondColumnEdge(fragments);
     const orderedFragments = edge === null ? fragments : orderByColumn(fragments, edge);
-    return groupRuns(orderedFragments, isOnSameBaseline).map(mergeRuns);
+    return groupRuns(orderedFragments, isOnSameBaseline).map(createLine);
 }

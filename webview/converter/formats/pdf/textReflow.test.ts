@@ -98,6 +98,12 @@ describe('blocks', () => {
         expect(reflowRuns(runs).at(-1)).toContain('Up the hill,\nDown the dale');
     });
 
+    test('keeps each entry of a contents list on its line', () => {
+        const runs = createLines('Rivers . . . . . . 3', 'mills . . . . . . 12');
+
+        expect(reflowRuns(runs)).toEqual(['Rivers … 3\nmills … 12']);
+    });
+
     test('makes headings of larger text', () => {
         const runs = [
             createRun('Rivers', 0, 0, 20),

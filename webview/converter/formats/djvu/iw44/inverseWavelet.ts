@@ -79,7 +79,8 @@ function liftLines(samples: Int16Array, group: LineGroup): void {
         const farAfter = findNeighborStep(group, k, k + 3);
         for (let i = start; i < start + lineCount * lineStep; i += lineStep) {
             const near = (before && samples[i + before]!) + (after && samples[i + after]!);
-            const far = (farBefore && samples[i + farBefore]!) + (farAfter && samples[i + farAfter]!);
+            const far =
+                (farBefore && samples[i + farBefore]!) + (farAfter && samples[i + farAfter]!);
             samples[i]! -= (9 * near - far + 16) >> 5;
         }
     }
