@@ -27,6 +27,15 @@ export type ImportOutcome =
           readonly failedBookId?: string;
       };
 
+/** Excludes an import that the user cancelled. */
+export function isFailure(outcome: ImportOutcome): boolean {
+    return outcome.kind === 'failed' && outcome.errorCode !== 'cancelled';
+}
+
+export function hasChangedLibrary(outcome: ImportOutcome): boolean {
+    return 'bookId' in outcome && outcome.kind !== 'duplicate';
+}
+
 /** One file's import, as the Import sheet lists it. */
 export interface ImportTask {
     readonly id: string;
@@ -44,7 +53,7 @@ export interface ImportTask {
 export type QuestionDetails =
     | { readonly kind: 'duplicate'; readonly bookId: string; readonly title: string }
     | { readonly kind: 'shorterVersion'; readonly title: string }
-    | { readonly kind: 'password'; readonly fileName: string; readonly wasIncorrect: boolean };
+    | { readonly kind: 'password'; readonly title: string; readonly wasIncorrect: boolean };
 
 /** Accepting keeps the copy, replaces the work or submits `password`. */
 export interface ImportAnswer {

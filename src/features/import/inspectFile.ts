@@ -28,7 +28,7 @@ export async function inspectFile(
         } catch (error) {
             if (!isPasswordError(error)) throw error;
             const wasIncorrect = password !== undefined;
-            const answer = await askUser({ kind: 'password', fileName, wasIncorrect });
+            const answer = await askUser({ kind: 'password', title: fileName, wasIncorrect });
             if (!answer.isAccepted) throw error;
             password = answer.password;
         }

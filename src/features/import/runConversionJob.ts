@@ -54,7 +54,7 @@ async function convertBook(
             throw new AppError('cancelled', `book ${bookId} no longer has contentId ${contentId}`);
         }
         if (text) await reanchorMarks(transaction, { id: bookId, format }, text);
-        await updateBookDeviceState(transaction, bookId, { searchable });
+        await updateBookDeviceState(transaction, bookId, { isIndexed: false, searchable });
         await deleteConversionJob(transaction, contentId);
     });
 }
@@ -78,7 +78,7 @@ export async function runConversionJob(
     const { contentId, bookId, format } = job;
     await core.libraryDatabase.runTransaction(async (transaction) => {
         await addConversionAttempts(transaction, contentId, 1);
-        await updateBookDeviceState(transaction, bookId, { isIndexed: false });
+        await updateBookDeviceState(transaction, bookId, { isIndexed: false, searchable: null });
     });
     try {
         await convertBook(core, converter, job, options);
