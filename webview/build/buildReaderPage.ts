@@ -17,7 +17,7 @@ const FONT_STYLESHEETS = ['400.css', '400-italic.css', '700.css', '700-italic.cs
 const FONT_FILE_PATTERN = /[\w-]+-(?:latin|cyrillic|greek|vietnamese)[\w-]+\.woff2/;
 const FONTS_DIRECTORY = path.join(PAGES_DIRECTORY, 'fonts');
 
-/** Copies the files of one font next to the page, and returns their `@font-face` rules. */
+/** Copies the files of one font next to the page, and returns a template of their `@font-face` rules. */
 async function bundleFont(fontFamily: FontFamily): Promise<string> {
     const packageName = FONT_PACKAGES[fontFamily];
     const directory = resolveProjectPath('node_modules/@fontsource', packageName);
@@ -40,7 +40,7 @@ async function bundleFont(fontFamily: FontFamily): Promise<string> {
         const descriptors = rule.match(/(?:font-style|font-weight|unicode-range):[^;]*;/g) ?? [];
         css += `@font-face{font-family:${getFontName(fontFamily)};${descriptors.join('')}src:url(fonts/${fileName})}`;
     }
-    return css;
+    return `<template id="${getFontName(fontFamily)}"><style>${css}</style></template>`;
 }
 
 async function bundleToString(entryPoint: string): Promise<string> {
@@ -60,7 +60,7 @@ async function bundleToString(entryPoint: string): Promise<string> {
 /** Writes reader.html with its script and styles inline, which saves two loads on every open. */
 export async function buildReaderPage(): Promise<void> {
     await mkdir(FONTS_DIRECTORY, { recursive: true });
-    const [script, ...stylesheets] = await Promise.all([
+    const [script, css, ...fontTemplates] = await Promise.all([
         bundleToString('webview/reader/main.ts'),
         bundleToString('webview/reader/styles/reader.css'),
         ...FONT_FAMILIES.map(bundleFont),
@@ -82,7 +82,8 @@ export async function buildReaderPage(): Promise<void> {
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, viewport-fit=cover">
-<style>${stylesheets.join('')}</style>
+<style>${css}</style>
+${fontTemplates.join('')}
 </head>
 <body><ink-stage></ink-stage><script>${script}</script></body>
 </html>

@@ -7,10 +7,9 @@ import { countPagesInIdleTime } from './layout/pageCounter';
 import { runTask, TaskQueue } from './tasks';
 import { PagedView } from './views/pagedView';
 import { ScrollView } from './views/scrollView';
-import type { TurnStep, View, ViewPosition } from './views/view';
+import type { TurnStep, View, ViewEvents, ViewPosition } from './views/view';
 
-export interface NavigatorEvents {
-    onSectionsChange(): void;
+export interface NavigatorEvents extends Pick<ViewEvents, 'onSectionsChange'> {
     /** More pages of the layout have been counted. */
     onMeasure(): void;
     onMove(): void;

@@ -52,7 +52,7 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         const cached = measurementsByLayout.get(layoutKey);
         const layout = new BookLayout(segments, styles, settings, geometry, cached);
         const created = new Navigator(layout, locator, {
-            onSectionsChange: () => painter.paintSections(),
+            onSectionsChange: (changedSection) => painter.paintSections(changedSection),
             onMove: () => selection.report(),
             onMeasure() {
                 const measurements = layout.pagination.serialize();
@@ -68,7 +68,8 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
 
     async function updateLayout(): Promise<void> {
         // The old page stays on screen while a new font loads.
-        await loadFontFaces(settings.fontFamily);
+        const isNewFont = settings.fontFamily !== navigator.layout.settings.fontFamily;
+        if (isNewFont) await loadFontFaces(settings.fontFamily);
         const { layout, locator, pendingCause } = navigator;
         const previous = [{ ...layout.settings, theme: null }, layout.geometry];
         const next = [{ ...settings, theme: null }, getGeometry()];

@@ -1,25 +1,38 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import { READER_PAGE_URL, type ReaderDriver } from './readerDriver';
 
-const driversByPage = new WeakMap<Page, ReaderDriver>();
+interface Connection {
+    readonly session: CDPSession;
+    driver: ReaderDriver | null;
+}
 
-/** Loads the reader page from `file://`, connects `driver` and waits for the first page of text. */
+const connections = new WeakMap<Page, Connection>();
+
+async function openConnection(page: Page): Promise<Connection> {
+    const session = await page.context().newCDPSession(page);
+    const connection: Connection = { session, driver: null };
+    session.on('Runtime.bindingCalled', ({ payload }) => connection.driver?.host.receiveMessage(payload));
+    await session.send('Runtime.enable');
+    await session.send('Runtime.addBinding', { name: 'postToHost' });
+    await page.addInitScript('window.ReactNativeWebView ??= { postMessage: (data) => postToHost(data) }');
+    connections.set(page, connection);
+    return connection;
+}
+
+/**
+ * Loads the reader page from `file://` and waits for its first page of text. Messages pass as in
+ * the phone's web view: one native binding out of the page, and evaluated scripts into it.
+ */
 export async function connectReader(page: Page, driver: ReaderDriver): Promise<void> {
-    if (!driversByPage.has(page)) {
-        await page.exposeFunction('postToHost', (message: string) =>
-            driversByPage.get(page)!.host.receiveMessage(message),
-        );
-        await page.addInitScript(
-            'window.ReactNativeWebView = { postMessage: (message) => void postToHost(message) }',
-        );
-    }
+    const connection = connections.get(page) ?? (await openConnection(page));
+    connection.driver = null;
     await page.goto(READER_PAGE_URL);
-    driversByPage.set(page, driver);
+    connection.driver = driver;
     await driver.waitForLocation('layout', () =>
         driver.host.connect((message) => {
-            const dispatch = (data: string) => dispatchEvent(new MessageEvent('message', { data }));
-            // Rejects if the test has ended or reloaded the page.
-            page.evaluate(dispatch, message).catch(() => undefined);
+            const expression = `dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
+            // Rejects if the test has ended.
+            connection.session.send('Runtime.evaluate', { expression }).catch(() => undefined);
         }),
     );
 }

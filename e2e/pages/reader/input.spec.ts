@@ -111,11 +111,19 @@ test('a tap on a link reports its target', async ({ page, openReader }) => {
 
 test('a tap on an image reports its file', async ({ page, openReader }) => {
     const reader = await openReader({
-        chapters: [[TEST_IMAGE.html]],
+        chapters: [[`${TEST_IMAGE.html}<p>Plate 1</p>`]],
         resources: TEST_IMAGE.resources,
     });
 
-    await page.locator('img').click();
+    await page.mouse.click(195, 400);
 
     await expect.poll(() => reader.imageUris).toEqual([expect.stringMatching(/^file:.*\/0\.svg$/)]);
+});
+
+test('a tap on the cover is a centre tap', async ({ page, openReader }) => {
+    const reader = await openReader({ chapters: [[TEST_IMAGE.html]], resources: TEST_IMAGE.resources });
+
+    await page.mouse.click(195, 400);
+
+    await expect.poll(() => reader.centerTapCount).toBe(1);
 });

@@ -6,7 +6,7 @@ import type { Section } from './section';
 const SELECTOR_TOKEN_PATTERN = /"(?:\\.|[^"\\])*"|\\.|[(),]/g;
 
 /** Prefixes each selector of a list with `scope`, ignoring the commas in strings and functions. */
-export function scopeSelectors(selectorList: string, scope: string): string {
+function scopeSelectors(selectorList: string, scope: string): string {
     let depth = 0;
     const scopedList = selectorList.replace(SELECTOR_TOKEN_PATTERN, (token) => {
         if (token === '(') depth++;
@@ -22,7 +22,7 @@ export function scopeSelectors(selectorList: string, scope: string): string {
  */
 export class BookStyles {
     private readonly sources = new Map<number, string>();
-    private readonly activeSheets = new Map<number, CSSStyleSheet>();
+    private readonly activeSheets = new Map<string, CSSStyleSheet>();
     private readonly bodyAlignments: string[];
 
     constructor({ layout, direction }: Presentation) {
@@ -42,31 +42,23 @@ export class BookStyles {
         }
     }
 
-    /** Activates the stylesheets in `indexes`, and deactivates those that no section uses. */
+    /** Activates the cascade of `indexes`, and deactivates those that no section uses. */
     private activate(indexes: readonly number[]): void {
-        if (indexes.every((index) => this.activeSheets.has(index))) return;
-        for (const index of this.activeSheets.keys()) {
-            const isUsed = indexes.includes(index) || document.querySelector(getScope(index));
-            if (!isUsed) this.activeSheets.delete(index);
+        const scope = `ink-book[data-sheets="${indexes.join(' ')}"]`;
+        if (indexes.length === 0 || this.activeSheets.has(scope)) return;
+        for (const activeScope of this.activeSheets.keys()) {
+            if (!document.querySelector(activeScope)) this.activeSheets.delete(activeScope);
         }
-        for (const index of indexes) {
-            if (!this.activeSheets.has(index)) this.activeSheets.set(index, this.parse(index));
-        }
-        document.adoptedStyleSheets = [...this.activeSheets]
-            .sort(([first], [second]) => first - second)
-            .map(([, sheet]) => sheet);
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(indexes.map((index) => this.sources.get(index)).join('\n'));
+        this.scopeRules(sheet, `:where(${scope})`);
+        this.activeSheets.set(scope, sheet);
+        document.adoptedStyleSheets = [...this.activeSheets.values()];
     }
 
     /** Gives running text the user's alignment, and leaves centred and end-aligned text alone. */
     private overrideAlignment(style: CSSStyleDeclaration): void {
         if (this.bodyAlignments.includes(style.textAlign)) style.textAlign = 'var(--ink-alignment)';
-    }
-
-    private parse(index: number): CSSStyleSheet {
-        const sheet = new CSSStyleSheet();
-        sheet.replaceSync(this.sources.get(index) ?? '');
-        this.scopeRules(sheet, `:where(${getScope(index)})`);
-        return sheet;
     }
 
     private scopeRules(group: CSSStyleSheet | CSSGroupingRule, scope: string): void {
@@ -82,8 +74,4 @@ export class BookStyles {
             }
         }
     }
-}
-
-function getScope(stylesheetIndex: number): string {
-    return `ink-book[data-sheets~="${stylesheetIndex}"]`;
 }

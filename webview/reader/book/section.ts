@@ -2,6 +2,8 @@ import type { Segment } from '@/domain/content';
 import type { Locator, LocatorRange } from '@/domain/locator';
 import { SectionText } from './sectionText';
 
+const BLOCK_SELECTOR = 'p, li, dd, pre, blockquote, figure, div';
+
 function createElement(
     name: string,
     attributes: Readonly<Record<string, string>>,
@@ -39,6 +41,7 @@ export class Section {
     readonly spacer = createElement('ink-spacer', {});
     readonly endMarker = createElement('ink-end', {});
     readonly noteLayer = createElement('ink-notes', {});
+    private readonly deferredElements: Element[] = [];
     private cachedText: SectionText | null = null;
 
     constructor(
@@ -72,6 +75,29 @@ export class Section {
 
     get text(): SectionText {
         return (this.cachedText ??= new SectionText(this.body));
+    }
+
+    /** Whether `deferAfter` is hiding the end of the section. */
+    get isPartial(): boolean {
+        return this.deferredElements.length > 0;
+    }
+
+    /** Hides the blocks after the one that holds `offset`, so that a first page is laid out sooner. */
+    deferAfter(offset: number): void {
+        // Hidden rows would change the width of a table's columns.
+        if (offset >= this.text.text.length || this.body.querySelector('table')) return;
+        const { startContainer } = this.text.createRange(offset, offset + 1);
+        const lastBlock = startContainer.parentElement?.closest(BLOCK_SELECTOR) ?? this.body;
+        for (let block = lastBlock; this.body.contains(block.parentElement); block = block.parentElement!) {
+            for (let next = block.nextElementSibling; next; next = next.nextElementSibling) {
+                next.toggleAttribute('data-deferred', true);
+                this.deferredElements.push(next);
+            }
+        }
+    }
+
+    revealDeferred(): void {
+        for (const element of this.deferredElements.splice(0)) element.removeAttribute('data-deferred');
     }
 
     /** `offset` is relative to this segment. */

@@ -1,3 +1,4 @@
+import { IMAGE_CHARACTER } from '@/domain/content';
 import { sendToApp } from '../appConnection';
 import type { MarkPainter } from '../marks/markPainter';
 import { getVisibleBounds } from '../marks/visibleBounds';
@@ -29,6 +30,12 @@ function isZoomableImage(target: Element): target is HTMLImageElement {
     );
 }
 
+/** A book opens on its cover, where a tap has to reach the toolbar. */
+function isCover(image: Element, { view }: Navigator): boolean {
+    const section = view.listSections().find(({ body }) => body.contains(image));
+    return section?.index === 0 && section.text.text.trim() === IMAGE_CHARACTER;
+}
+
 /** Acts on the first that applies: a link, a highlight, an edge of the page, an image, the centre. */
 export function handleTap(event: MouseEvent, navigator: Navigator, painter: MarkPainter): void {
     const target = event.target as Element;
@@ -46,7 +53,7 @@ export function handleTap(event: MouseEvent, navigator: Navigator, painter: Mark
         return navigator.turn(fraction > 0.5 !== geometry.isRtl ? 1 : -1);
     }
 
-    if (!isZoomableImage(target)) return sendToApp({ type: 'centerTap' });
+    if (!isZoomableImage(target) || isCover(target, navigator)) return sendToApp({ type: 'centerTap' });
     const width = target.naturalWidth || target.width;
     const height = target.naturalHeight || target.height;
     sendToApp({ type: 'imagePress', image: { uri: target.src, width, height } });

@@ -1,5 +1,6 @@
 // Longer than a page turn's animation, so that background layout never drops one of its frames.
 const QUIET_PERIOD_MS = 300;
+const FRAME_DURATION_MS = 16;
 
 let busyUntil = 0;
 
@@ -18,8 +19,8 @@ export async function waitForIdle(): Promise<void> {
     while (performance.now() < busyUntil);
 }
 
-/** Resolves after the next frame is painted. */
+/** Resolves once the next frame has had time to reach the screen. */
 export async function waitForPaint(): Promise<void> {
     await new Promise(requestAnimationFrame);
-    await waitForTimeout(0);
+    await waitForTimeout(FRAME_DURATION_MS);
 }

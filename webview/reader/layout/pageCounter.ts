@@ -15,14 +15,15 @@ export async function countPagesInIdleTime(
 ): Promise<void> {
     const { pagination, segments } = layout;
     if (pagination.findUnmeasured(0, segments.starts.length - 1) === null) return;
+    let reportedFlowEnd = pagination.getEnd(pagination.getFlow(getCurrentIndex()).lastIndex);
     for (;;) {
         await layout.guard(waitForIdle());
         const { firstIndex, lastIndex } = pagination.getFlow(getCurrentIndex());
-        if (await layout.measureNext(firstIndex, lastIndex)) {
-            if (pagination.getEnd(lastIndex)) onProgress();
-        } else if (!(await layout.measureNext(0, segments.starts.length - 1))) {
-            break;
+        if (await layout.measureNext(firstIndex, lastIndex)) continue;
+        if (!(await layout.measureNext(0, segments.starts.length - 1))) return onProgress();
+        if (pagination.getEnd(lastIndex) !== reportedFlowEnd) {
+            reportedFlowEnd = pagination.getEnd(lastIndex);
+            onProgress();
         }
     }
-    onProgress();
 }

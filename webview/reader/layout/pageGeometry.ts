@@ -2,8 +2,11 @@ import type { Presentation } from '@/domain/content';
 import type { PageSettings } from '../../protocol/readerProtocol';
 
 const MARGINS = { narrow: 14, normal: 24, wide: 40 };
+const TABLET_MARGINS = { narrow: 28, normal: 48, wide: 72 };
+const MIN_TABLET_SIZE = 600;
 const MAX_LINE_LENGTHS_EM = { narrow: 42, normal: 36, wide: 30 };
 const MIN_TWO_COLUMN_WIDTH_EM = 40;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.45;
 const MIN_COLUMN_SIZE = 40;
 
 export interface Size {
@@ -41,7 +44,12 @@ export function calculateGeometry(
         layout === 'paged' && !isVertical && isLandscape && fitsTwoColumns ? 2 : 1;
 
     const slotWidth = Math.floor(viewport.width / columnsPerPage);
-    const minimumMargin = Math.max(MARGINS[margin], insets.left, insets.right);
+    const isTablet = Math.min(viewport.width, viewport.height) >= MIN_TABLET_SIZE;
+    const minimumMargin = Math.max(
+        (isTablet ? TABLET_MARGINS : MARGINS)[margin],
+        insets.left,
+        insets.right,
+    );
     const maximumWidth = isVertical ? Infinity : MAX_LINE_LENGTHS_EM[margin] * fontSize;
     const textMargin = Math.ceil(Math.max(minimumMargin, (slotWidth - maximumWidth) / 2));
     const sideMargin = isFixed ? 0 : textMargin;
@@ -80,4 +88,10 @@ export function createLayoutKey(settings: PageSettings, geometry: PageGeometry):
         columnWidth,
         columnHeight,
     ].join();
+}
+
+/** Returns about how many characters of body text fill a page. */
+export function estimatePageLength({ fontSize, lineSpacing }: PageSettings, geometry: PageGeometry): number {
+    const characterArea = AVERAGE_CHARACTER_WIDTH_EM * fontSize * (fontSize * lineSpacing);
+    return Math.ceil((geometry.columnsPerPage * geometry.columnWidth * geometry.columnHeight) / characterArea);
 }

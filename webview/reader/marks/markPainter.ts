@@ -46,11 +46,11 @@ export class MarkPainter {
         }
     }
 
-    /** Paints the sections that are new, and releases those that are gone. */
-    paintSections(): void {
+    /** Paints the sections that are new or changed, and releases those that are gone. */
+    paintSections(changedSection?: Section): void {
         const sections = this.listSections();
         for (const section of this.paintedSections.keys()) {
-            if (!sections.includes(section)) this.erase(section);
+            if (section === changedSection || !sections.includes(section)) this.erase(section);
         }
         for (const section of sections) {
             if (!this.paintedSections.has(section)) this.paint(section);

@@ -38,6 +38,16 @@
             --ink-alignment: start;
         }
 
+        & :is([color], [bgcolor], hr) {
+            background-color: transparent;
+            color: inherit;
+        }
+
+        & mark {
+            background-color: var(--ink-rule);
+            color: inherit;
+        }
+
         & img {
             width: auto;
             height: auto;
@@ -128,7 +138,7 @@
         & blockquote {
             margin-inline: 0.2em 0;
             padding-inline-start: 1em;
-            border-inline-start: 2px solid;
+            border-inline-start: 2px solid var(--ink-rule);
         }
 
         & hr {
@@ -136,14 +146,14 @@
             margin-block: 1.5em;
             margin-inline: auto;
             border: 0;
-            border-block-start: 1px solid;
+            border-block-start: 1px solid var(--ink-rule);
         }
 
         & pre {
             margin-block: 1em;
             padding: 0.7em 0.8em;
             border-radius: 6px;
-            box-shadow: inset 0 0 0 100vmax var(--ink-tint);
+            background-color: var(--ink-tint);
             text-align: start;
         }
 
@@ -156,7 +166,7 @@
 
         & :is(td, th) {
             padding: 0.4em 0.6em;
-            border-block-end: 1px solid;
+            border-block-end: 1px solid var(--ink-rule);
             text-align: start;
             vertical-align: top;
         }

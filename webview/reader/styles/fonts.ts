@@ -13,15 +13,22 @@ export function getFontStack(fontFamily: FontFamily): string {
     return `${getFontName(fontFamily)}, ${isSerif ? 'serif' : 'sans-serif'}`;
 }
 
+/** The rules of each font wait in a template, so that only the fonts in use are parsed. */
+function declareFontFaces(fontFamily: FontFamily): void {
+    const template = document.head.querySelector<HTMLTemplateElement>(`#${getFontName(fontFamily)}`);
+    template?.replaceWith(template.content);
+}
+
 /**
  * Loads the faces that `root` is likely to need, so that it is not laid out in a fallback font
- * first. Without `root`, loads the regular Latin face. A face that fails to load is left out.
+ * first. Without `root`, loads the Latin faces that most chapters use. Ignores a face that fails.
  */
 export async function loadFontFaces(fontFamily: FontFamily, root?: Element): Promise<void> {
+    declareFontFaces(fontFamily);
     const samples = {
-        normal: root?.textContent || 'a',
-        italic: root?.querySelector(ITALIC_SELECTOR)?.textContent,
-        bold: root?.querySelector(BOLD_SELECTOR)?.textContent,
+        normal: root ? root.textContent : 'a',
+        italic: root ? root.querySelector(ITALIC_SELECTOR)?.textContent : 'a',
+        bold: root ? root.querySelector(BOLD_SELECTOR)?.textContent : 'a',
     };
     const loads = Object.entries(samples).flatMap(([style, text]) => {
         const font = `${style} 1em ${getFontName(fontFamily)}`;

@@ -170,6 +170,8 @@ ink-scroller > ink-section[data-pending] {
 }
 
 [data-vertical]:root ink-scroller {
+    right: var(--ink-side);
+    left: var(--ink-side);
     overflow: auto hidden;
 }
 

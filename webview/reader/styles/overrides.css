@@ -1,4 +1,7 @@
-/* The user's choices and the page's limits, which beat the book's CSS. */
+/*
+ * The user's choices and the page's limits, which beat the book's CSS. The converter has already
+ * made the book's font sizes relative and blended its colours with the theme's.
+ */
 @layer overrides {
     ink-book * {
         animation: none !important;
@@ -7,16 +10,16 @@
 
     ink-book[data-layout='reflowable'] {
         & :where(:not(svg *)) {
-            color: inherit !important;
-            background-color: transparent !important;
-            border-color: var(--ink-rule) !important;
             font-family: inherit !important;
-            line-height: inherit !important;
-            text-shadow: none !important;
             -webkit-hyphens: var(--ink-hyphens) !important;
             hyphens: var(--ink-hyphens) !important;
             -webkit-user-select: text !important;
             user-select: text !important;
+        }
+
+        /* A drop cap needs its own line height. */
+        & :where(:not(svg *, p > span:first-child)) {
+            line-height: inherit !important;
         }
 
         & :is(html, body) {
@@ -34,6 +37,7 @@
             overflow: visible !important;
             columns: auto !important;
             background: none !important;
+            color: inherit !important;
             font-size: 1rem !important;
             writing-mode: inherit !important;
         }
@@ -88,6 +92,10 @@
             break-inside: avoid !important;
         }
 
+        & [data-deferred] {
+            display: none !important;
+        }
+
         & [data-continued] {
             margin-block-start: 0 !important;
             padding-block-start: 0 !important;
@@ -121,6 +129,12 @@
         &:not([src$='.jpg'], [src$='.jpeg']) {
             background-color: var(--ink-paper) !important;
             color: black !important;
+        }
+
+        /* Standard Ebooks marks the images that are only black ink, which can simply be inverted. */
+        &[data-epub-type*='black-on-transparent']:not([data-epub-type*='realistic']) {
+            background-color: transparent !important;
+            filter: invert(0.8) !important;
         }
     }
 }

@@ -40,7 +40,8 @@ export class PagedView implements View {
         const index = this.layout.segments.findIndex(locator);
         await this.sections.discardEstimates();
         if (!this.canLoadQuickly(index)) this.sections.estimateStart(index);
-        const anchor = await this.sections.load(index);
+        const anchor = await this.sections.loadThrough(index, locator);
+        if (!anchor.section.findRect(locator)) await this.sections.load(index);
         const rect = anchor.section.findRect(locator);
         const lastColumn = Math.max(anchor.firstColumn, countColumns(anchor.end) - 1);
         const column = rect ? this.getFlowColumn(anchor, rect) : lastColumn;
@@ -67,10 +68,10 @@ export class PagedView implements View {
 
     async prefetch(): Promise<void> {
         const { segments } = this.layout;
-        const nextIndex = this.page.last.section.index + 1;
-        const previousIndex = this.page.first.section.index - 1;
-        segments.request(previousIndex, nextIndex);
-        for (const index of [nextIndex, previousIndex]) {
+        const firstIndex = this.page.first.section.index;
+const lastIndex = this.page.last.section.index;
+segments.request(firstIndex - 1, lastIndex + 1);
+        for (const index of new Set([lastIndex, firstIndex, lastIndex + 1, firstIndex - 1])) {
             await this.layout.guard(waitForPaint());
             const isStale = this.isNavigating || !this.isAdjacent(index);
             if (
@@ -128,6 +129,8 @@ export class PagedView implements View {
         const { firstIndex, lastIndex } = this.layout.pagination.getFlow(anchor.section.index);
         const startColumn = pageIndex * columnsPerPage;
         const endColumn = startColumn + columnsPerPage;
+        // A partial section is enough only if it runs on past the page.
+        if (countColumns(anchor.end) <= endColumn) await this.sections.load(anchor.section.index);
         const shown = [anchor];
         while (
             shown[0]!.section.index > firstIndex &&

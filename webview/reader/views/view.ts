@@ -13,8 +13,8 @@ export interface ViewPosition {
 }
 
 export interface ViewEvents {
-    /** A section was added or removed. */
-    onSectionsChange(): void;
+    /** Sections were added or removed, or `changedSection` was laid out. */
+    onSectionsChange(changedSection?: Section): void;
     /** The user scrolled, and the scrolling has settled. */
     onScroll(): void;
 }
