@@ -33,7 +33,9 @@ test("the book's italics, centring and code survive", async ({ page, openReader 
 
 test('loads only the font subsets that the text needs', async ({ page, openReader }) => {
     const fontFiles: string[] = [];
-    page.on('request', (request) => fontFiles.push(...(request.url().match(/[\w-]+(?=\.woff2)/) ?? [])));
+    page.on('request', (request) =>
+        fontFiles.push(...(request.url().match(/[\w-]+(?=\.woff2)/) ?? [])),
+    );
 
     await openReader({ chapters: [['<p>Salt <i>свет</i></p>']] });
 
@@ -43,17 +45,28 @@ test('loads only the font subsets that the text needs', async ({ page, openReade
     ]);
 });
 
-test('text that the book sets in black at a fixed size follows the dark theme and the size', async ({ page }) => {
+test('text that the book sets in black at a fixed size follows the dark theme and the size', async ({
+    page,
+}) => {
     const converterBrowser = await launchConverterBrowser();
     const nodeConverter = await openNodeConverter(converterBrowser);
     const { core, converter } = nodeConverter;
-    const body = '<p class="fixed">Salt <span style="color: #000 !important; font-size: 12pt">road</span></p>';
+    const body =
+        '<p class="fixed">Salt <span style="color: #000 !important; font-size: 12pt">road</span></p>';
     const css = '.fixed { color: black; background: white; font-size: 16px }';
     await core.files.write('book.epub', buildEpub({ chapters: [{ body }], css }));
-    await converter.convertBook({ path: 'book.epub', fileName: 'book.epub', format: 'epub', contentId: 'book' });
+    await converter.convertBook({
+        path: 'book.epub',
+        fileName: 'book.epub',
+        format: 'epub',
+        contentId: 'book',
+    });
     const content = await findContent(core.contentDatabase, 'book');
 
-    await connectReader(page, new ReaderDriver(core, content!, { appearance: { theme: 'dark', fontSize: 26 } }));
+    await connectReader(
+        page,
+        new ReaderDriver(core, content!, { appearance: { theme: 'dark', fontSize: 26 } }),
+    );
 
     for (const element of [page.locator('p'), page.locator('span')]) {
         await expect(element).toHaveCSS('color', 'rgb(221, 214, 203)');

@@ -11,10 +11,14 @@ const connections = new WeakMap<Page, Connection>();
 async function openConnection(page: Page): Promise<Connection> {
     const session = await page.context().newCDPSession(page);
     const connection: Connection = { session, driver: null };
-    session.on('Runtime.bindingCalled', ({ payload }) => connection.driver?.host.receiveMessage(payload));
+    session.on('Runtime.bindingCalled', ({ payload }) =>
+        connection.driver?.host.receiveMessage(payload),
+    );
     await session.send('Runtime.enable');
     await session.send('Runtime.addBinding', { name: 'postToHost' });
-    await page.addInitScript('window.ReactNativeWebView ??= { postMessage: (data) => postToHost(data) }');
+    await page.addInitScript(
+        'window.ReactNativeWebView ??= { postMessage: (data) => postToHost(data) }',
+    );
     connections.set(page, connection);
     return connection;
 }

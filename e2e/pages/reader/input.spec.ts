@@ -121,7 +121,10 @@ test('a tap on an image reports its file', async ({ page, openReader }) => {
 });
 
 test('a tap on the cover is a centre tap', async ({ page, openReader }) => {
-    const reader = await openReader({ chapters: [[TEST_IMAGE.html]], resources: TEST_IMAGE.resources });
+    const reader = await openReader({
+        chapters: [[TEST_IMAGE.html]],
+        resources: TEST_IMAGE.resources,
+    });
 
     await page.mouse.click(195, 400);
 

@@ -88,7 +88,11 @@ export class Section {
         if (offset >= this.text.text.length || this.body.querySelector('table')) return;
         const { startContainer } = this.text.createRange(offset, offset + 1);
         const lastBlock = startContainer.parentElement?.closest(BLOCK_SELECTOR) ?? this.body;
-        for (let block = lastBlock; this.body.contains(block.parentElement); block = block.parentElement!) {
+        for (
+            let block = lastBlock;
+            this.body.contains(block.parentElement);
+            block = block.parentElement!
+        ) {
             for (let next = block.nextElementSibling; next; next = next.nextElementSibling) {
                 next.toggleAttribute('data-deferred', true);
                 this.deferredElements.push(next);
@@ -97,7 +101,8 @@ export class Section {
     }
 
     revealDeferred(): void {
-        for (const element of this.deferredElements.splice(0)) element.removeAttribute('data-deferred');
+        for (const element of this.deferredElements.splice(0))
+            element.removeAttribute('data-deferred');
     }
 
     /** `offset` is relative to this segment. */

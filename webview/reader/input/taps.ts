@@ -53,7 +53,8 @@ export function handleTap(event: MouseEvent, navigator: Navigator, painter: Mark
         return navigator.turn(fraction > 0.5 !== geometry.isRtl ? 1 : -1);
     }
 
-    if (!isZoomableImage(target) || isCover(target, navigator)) return sendToApp({ type: 'centerTap' });
+    if (!isZoomableImage(target) || isCover(target, navigator))
+        return sendToApp({ type: 'centerTap' });
     const width = target.naturalWidth || target.width;
     const height = target.naturalHeight || target.height;
     sendToApp({ type: 'imagePress', image: { uri: target.src, width, height } });

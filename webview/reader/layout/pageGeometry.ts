@@ -91,7 +91,12 @@ export function createLayoutKey(settings: PageSettings, geometry: PageGeometry):
 }
 
 /** Returns about how many characters of body text fill a page. */
-export function estimatePageLength({ fontSize, lineSpacing }: PageSettings, geometry: PageGeometry): number {
+export function estimatePageLength(
+    { fontSize, lineSpacing }: PageSettings,
+    geometry: PageGeometry,
+): number {
     const characterArea = AVERAGE_CHARACTER_WIDTH_EM * fontSize * (fontSize * lineSpacing);
-    return Math.ceil((geometry.columnsPerPage * geometry.columnWidth * geometry.columnHeight) / characterArea);
+    return Math.ceil(
+        (geometry.columnsPerPage * geometry.columnWidth * geometry.columnHeight) / characterArea,
+    );
 }

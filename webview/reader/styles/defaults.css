@@ -38,8 +38,7 @@
             --ink-alignment: start;
         }
 
-        & :is([color], [bgcolor], hr) {
-            background-color: transparent;
+        & hr {
             color: inherit;
         }
 

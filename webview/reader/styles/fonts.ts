@@ -15,7 +15,9 @@ export function getFontStack(fontFamily: FontFamily): string {
 
 /** The rules of each font wait in a template, so that only the fonts in use are parsed. */
 function declareFontFaces(fontFamily: FontFamily): void {
-    const template = document.head.querySelector<HTMLTemplateElement>(`#${getFontName(fontFamily)}`);
+    const template = document.head.querySelector<HTMLTemplateElement>(
+        `#${getFontName(fontFamily)}`,
+    );
     template?.replaceWith(template.content);
 }
 

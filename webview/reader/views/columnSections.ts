@@ -81,7 +81,9 @@ export class ColumnSections {
         const section = await this.layout.renderSection(index, (newSection) => {
             firstColumn = placeSection(newSection, start, geometry);
             if (throughLocator && !newSection.segment.viewport) {
-                newSection.deferAfter(newSection.toOffset(throughLocator) + estimatePageLength(settings, geometry));
+                newSection.deferAfter(
+                    newSection.toOffset(throughLocator) + estimatePageLength(settings, geometry),
+                );
             }
             // Document order is reading order, which selection and screen readers follow.
             const next = this.list().find((other) => other.section.index > index);

@@ -69,8 +69,8 @@ export class PagedView implements View {
     async prefetch(): Promise<void> {
         const { segments } = this.layout;
         const firstIndex = this.page.first.section.index;
-const lastIndex = this.page.last.section.index;
-segments.request(firstIndex - 1, lastIndex + 1);
+        const lastIndex = this.page.last.section.index;
+        segments.request(firstIndex - 1, lastIndex + 1);
         for (const index of new Set([lastIndex, firstIndex, lastIndex + 1, firstIndex - 1])) {
             await this.layout.guard(waitForPaint());
             const isStale = this.isNavigating || !this.isAdjacent(index);
