@@ -1,4 +1,9 @@
-import { compareLocators, parseLocator, serializeLocator } from '@/domain/locator';
+import {
+    compareLocators,
+    parseLocator,
+    serializeLocator,
+    type LocatorRange,
+} from '@/domain/locator';
 import type { Highlight } from '@/domain/marks';
 import type { SqlExecutor, SqlParameter } from './database';
 import { insertRows, updateRowById } from './sql';
@@ -62,6 +67,19 @@ export async function findHighlight(
     highlightId: string,
 ): Promise<Highlight | null> {
     const row = await executor.selectOne<HighlightRow>(`${SELECT_SQL} AND id = ?`, [highlightId]);
+    return row && toHighlight(row);
+}
+
+/** Returns a painted highlight that covers exactly `range`. */
+export async function findHighlightByRange(
+    executor: SqlExecutor,
+    bookId: string,
+    { start, end }: LocatorRange,
+): Promise<Highlight | null> {
+    const row = await executor.selectOne<HighlightRow>(
+        `${SELECT_SQL} AND bookId = ? AND startLocator = ? AND endLocator = ? AND NOT isDetached`,
+        [bookId, serializeLocator(start), serializeLocator(end)],
+    );
     return row && toHighlight(row);
 }
 

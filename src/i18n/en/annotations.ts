@@ -1,1 +1,45 @@
-export const annotations = {} as const;
+export const annotations = {
+    title: 'All notes',
+    markCount_one: '{{count, number}} mark',
+    markCount_other: '{{count, number}} marks',
+    searchPlaceholder: 'Search notes and highlights',
+    kinds: { all: 'All', highlights: 'Highlights', notes: 'Notes', bookmarks: 'Bookmarks' },
+    colors: {
+        yellow: 'Yellow highlight',
+        green: 'Green highlight',
+        blue: 'Blue highlight',
+        pink: 'Pink highlight',
+    },
+    colorFilters: {
+        yellow: 'Only yellow',
+        green: 'Only green',
+        blue: 'Only blue',
+        pink: 'Only pink',
+    },
+    allBooks: 'All books',
+    thisBook: 'This book',
+    filterByBook: 'Filter by book',
+    bookmark: 'Bookmark',
+    page: 'Page {{pageNumber}}',
+    notFound: 'Not found in this version',
+    notFoundMessage: 'The book changed, and this passage is no longer in it',
+    highlightDeleted: 'Highlight deleted',
+    bookmarkDeleted: 'Bookmark deleted',
+    export: 'Export as Markdown',
+    exportFileName: '{{title}} notes',
+    empty: {
+        title: 'No notes yet',
+        message: 'Touch and hold a word in any book to highlight it or add a note.',
+    },
+    noMatches: {
+        title: 'No matches',
+        message: 'None of your marks fit this search and these filters.',
+        clear: 'Show all marks',
+    },
+    editor: {
+        title: 'Note',
+        label: 'Your note',
+        length: '{{length, number}} / {{maxLength, number}}',
+        discarded: 'Changes discarded',
+    },
+} as const;

@@ -1,0 +1,139 @@
+import Headphones from 'lucide-react-native/icons/headphones';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Book } from '@/domain/book';
+import { findChapterLabel } from '@/domain/chapterLabel';
+import type { BookContent } from '@/domain/content';
+import { isImageFormat } from '@/domain/formats';
+import { ListenBar } from '@/features/speech/components/ListenBar';
+import type { BookViewHandle } from '../bookView';
+import type { BookMarks } from '../hooks/useBookMarks';
+import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
+import type { ReaderListening } from '../hooks/useReaderListening';
+import type { ReaderNavigation } from '../hooks/useReaderNavigation';
+import { formatPosition } from '../pageLabels';
+import { MatchButtons } from '../search/MatchButtons';
+import type { BookSearch } from '../search/useBookSearch';
+import { hasText } from '../viewKind';
+import { BOTTOM_BAR_HEIGHT, BottomBar } from './BottomBar';
+import { EndOfBookButton } from './EndOfBookButton';
+import { PageFooter, PageHeader } from './PageMargins';
+import { Pill, PillButton } from './Pill';
+import { ReturnButtons } from './ReturnButtons';
+import { Scrubber } from './Scrubber';
+import { TopBar } from './TopBar';
+
+export type ReaderPanel = 'chapters' | 'bookmarks' | 'highlights' | 'appearance' | 'search';
+
+interface ReaderControlsProps {
+    readonly book: Book;
+    readonly content: BookContent;
+    readonly isRtl: boolean;
+    readonly areBarsVisible: boolean;
+    readonly navigation: ReaderNavigation;
+    readonly marks: BookMarks;
+    readonly search: BookSearch;
+    readonly listening: ReaderListening;
+    onShowBars(): void;
+    onOpenPanel(panel: ReaderPanel): void;
+    onTurnPage: BookViewHandle['turnPage'];
+}
+
+/** Everything that is drawn around the page: its margins, the bars and the pills. */
+export function ReaderControls(props: ReaderControlsProps) {
+    const { book, content, areBarsVisible, navigation, marks, search, listening, onOpenPanel } =
+        props;
+    const { t } = useTranslation('reader');
+    const insets = useSafeAreaInsets();
+    const { location, locator, jumpOrigin } = navigation;
+    const isBookmarked = marks.pageBookmarks.length > 0;
+    const hasOnlyBookmarks =
+        marks.highlights.length === 0 && (marks.bookmarks.length > 0 || !hasText(book));
+    const topOffset = { top: insets.top + (areBarsVisible ? PAGE_BAND_HEIGHT + 4 : 0) };
+    const bottomOffset = { bottom: insets.bottom };
+    const isTopPillVisible = !listening.isFollowing || jumpOrigin !== null;
+
+    function renderFooter() {
+        if (search.currentMatch) {
+            return (
+                <Pill offset={bottomOffset}>
+                    <MatchButtons search={search} onShowResults={() => onOpenPanel('search')} />
+                </Pill>
+            );
+        }
+        return (
+            <PageFooter
+                pagesLeftInChapter={location?.pagesLeftInChapter ?? null}
+                positionText={location ? formatPosition(props, location) : ''}
+                onPress={props.onShowBars}
+                onTurnPage={props.onTurnPage}
+            />
+        );
+    }
+
+    function renderTopPill() {
+        if (!listening.isFollowing) {
+            return (
+                <PillButton
+                    icon={Headphones}
+                    label={t('backToListening')}
+                    onPress={listening.follow}
+                />
+            );
+        }
+        return jumpOrigin ? (
+            <ReturnButtons navigation={navigation} />
+        ) : (
+            <EndOfBookButton book={book} />
+        );
+    }
+
+    const hasTopPill = isTopPillVisible || location?.isAtEnd === true;
+    return (
+        <>
+            {areBarsVisible ? (
+                <TopBar
+                    title={book.title}
+                    hasText={hasText(book)}
+                    isBookmarked={isBookmarked}
+                    onSearch={() => onOpenPanel('search')}
+                    onToggleBookmark={marks.toggleBookmark}
+                />
+            ) : (
+                <PageHeader
+                    label={hasTopPill ? '' : (findChapterLabel(content, locator) ?? book.title)}
+                    isBookmarked={isBookmarked}
+                />
+            )}
+            {hasTopPill && <Pill offset={topOffset}>{renderTopPill()}</Pill>}
+            <ListenBar
+                book={book}
+                bottomOffset={
+                    insets.bottom + (areBarsVisible ? BOTTOM_BAR_HEIGHT + 8 : PAGE_BAND_HEIGHT)
+                }
+            />
+            {areBarsVisible ? (
+                <BottomBar
+                    scrubber={
+                        location && (
+                            <Scrubber
+                                source={{ book, content }}
+                                location={location}
+                                isRtl={props.isRtl}
+                                onJump={(target) => navigation.jumpTo(target, 'scrubber')}
+                            />
+                        )
+                    }
+                    canListen={!isImageFormat(book.format)}
+                    isListening={listening.isActive}
+                    onOpenContents={() => onOpenPanel('chapters')}
+                    onOpenMarks={() => onOpenPanel(hasOnlyBookmarks ? 'bookmarks' : 'highlights')}
+                    onOpenAppearance={() => onOpenPanel('appearance')}
+                    onListen={() => listening.start(locator)}
+                />
+            ) : (
+                renderFooter()
+            )}
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '@/components/Card';
+import { FLOATING_SHADOW } from '@/theme/theme';
+import type { ViewRect } from '../bookView';
+import { calculateMenuPosition } from './menuPlacement';
+
+export const MENU_ROW_HEIGHT = 56;
+const MAX_MENU_WIDTH = 350;
+const SCREEN_MARGIN = 4;
+
+interface FloatingMenuProps {
+    readonly rect: ViewRect;
+    readonly children: ReactNode;
+}
+
+/** A card beside `rect`. It is not an overlay, so that the selection's handles stay draggable. */
+export function FloatingMenu({ rect, children }: FloatingMenuProps) {
+    const { t } = useTranslation('reader');
+    const frame = useSafeAreaFrame();
+    const insets = useSafeAreaInsets();
+    const [height, setHeight] = useState(MENU_ROW_HEIGHT + 2);
+    const bounds = {
+        x: insets.left + SCREEN_MARGIN,
+        y: insets.top + SCREEN_MARGIN,
+        width: frame.width - insets.left - insets.right - 2 * SCREEN_MARGIN,
+        height: frame.height - insets.top - insets.bottom - 2 * SCREEN_MARGIN,
+    };
+    const width = Math.min(MAX_MENU_WIDTH, bounds.width);
+    return (
+        <Card
+            role="toolbar"
+            aria-label={t('selection.title')}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+            position="absolute"
+            width={width}
+            borderRadius="xl"
+            borderColor="track"
+            style={{
+                ...calculateMenuPosition(rect, { width, height }, bounds),
+                boxShadow: FLOATING_SHADOW,
+            }}
+        >
+            {children}
+        </Card>
+    );
+}
