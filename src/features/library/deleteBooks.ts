@@ -1,5 +1,6 @@
 import type { Core } from '@/core/core';
 import { removeContent } from '@/core/removeContent';
+import { releaseFreePages } from '@/database/databaseSize';
 import { tombstoneBook, type ReleasedContent } from '@/database/tombstoneBook';
 
 /** Deletes all of the books or none, then removes their files, converted output and search index. */
@@ -15,4 +16,5 @@ export async function deleteBooks(core: Core, bookIds: readonly string[]): Promi
     });
     for (const { contentId, format } of releasedContents)
         await removeContent(core, contentId, format);
+    await releaseFreePages(core.contentDatabase);
 }

@@ -11,6 +11,7 @@ export const collections = {
     allNotes: 'All notes',
     allNotesDescription: 'Highlights and notes from every book',
     addBooks: 'Add from library',
+    chooseBooks: 'Choose books',
     findBook: 'Find by title or author',
     noBookFound: 'No book in your library matches.',
     deleteTitle: 'Delete “{{name}}”?',

@@ -19,7 +19,6 @@ export const library = {
     showList: 'Show as list',
     state: {
         importing: 'Importing…',
-        failed: 'Import failed',
         unread: 'Unread',
         finished: 'Finished',
         caughtUp: 'Caught up',
@@ -48,9 +47,9 @@ export const library = {
         },
         collection: {
             title: 'This collection is empty',
-            message: 'Choose books from your library to keep here.',
+            message: 'Books you add to it show here.',
         },
-        tag: { title: 'No books have this tag', message: 'Choose books from your library to tag.' },
+        tag: { title: 'No books have this tag', message: 'Books you give this tag show here.' },
     },
     action: {
         menu: 'Options for {{title}}',
@@ -93,7 +92,8 @@ export const library = {
         continue: 'Continue reading',
         about: 'About',
         subjects: 'Subjects',
-        organize: 'Organize',
+        more: 'Show more',
+        less: 'Show less',
         none: 'None',
         information: 'Information',
         seriesPart: '{{series}}, book {{index}}',

@@ -1,1 +1,48 @@
-export const settings = {} as const;
+export const settings = {
+    title: 'Settings',
+    appearance: 'Appearance',
+    appTheme: 'App theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    defaultAppearance: 'Default appearance',
+    defaultAppearanceDescription: 'Font, size and theme for new books',
+    features: 'Features',
+    statistics: 'Reading statistics',
+    statisticsDescription: 'Record reading time on this device',
+    discovery: 'Discover fan fiction',
+    discoveryDescription: 'Adds a tab that browses the archive online',
+    privacy: 'Privacy',
+    hideTitles: 'Hide book titles',
+    hideTitlesDescription: 'On the widget and the lock screen',
+    general: 'General',
+    storage: {
+        title: 'Storage',
+        used: 'Used by Inkleaf',
+        books: 'Book files',
+        converted: 'Text, images and search index',
+        library: 'Covers, notes and progress',
+        cache: 'Cache',
+        maintenance: 'Maintenance',
+        clearCache: 'Clear cache',
+        clearCacheDescription: 'Comic and scanned pages are drawn again when you read them',
+        cacheCleared: 'Cache cleared',
+        footer: 'Neither action changes your books, notes or progress.',
+    },
+    about: {
+        title: 'About',
+        appName: 'Inkleaf',
+        version: 'Version {{version}}',
+        independence: 'An independent app',
+        unaffiliated:
+            'Inkleaf is an unofficial personal reading app. It is not affiliated with the fan-fiction archive, or with any author or publisher. Archive content belongs to the archive and its authors, under the archive’s own terms.',
+        privacy: 'Your privacy',
+        privacyStatement:
+            'Inkleaf has no account, no ads and no analytics, and it sells no data. Your books, notes and statistics are kept on this device.',
+        networkStatement:
+            'The app uses the network only for features you choose: Discover, Wi-Fi transfer and cloud sync. Sync goes to your own cloud account and never includes book files.',
+    },
+    licenses: {
+        title: 'Open-source licenses',
+        find: 'Find a library or license',
+        noMatch: 'No library matches.',
+    },
+} as const;

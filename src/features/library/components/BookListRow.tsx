@@ -7,13 +7,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
-import { describeBookState, getReadingState } from '../bookState';
 import { useBookRecovery } from '../hooks/useBookRecovery';
 import { getBookPressProps, type BookItemProps } from './bookItem';
+import { BookStateLine } from './BookStateLine';
 import { SelectionMark } from './SelectionMark';
 
 export function BookListRow(props: BookItemProps) {
@@ -50,7 +49,7 @@ export function BookListRow(props: BookItemProps) {
                     <Text variant="caption" numberOfLines={1}>
                         {book.author ?? book.format.toUpperCase()}
                     </Text>
-                    <StateLine book={book} />
+                    <BookStateLine book={book} />
                 </Box>
                 {isSelected !== null && <SelectionMark state={isSelected} />}
             </Touchable>
@@ -73,33 +72,4 @@ export function BookListRow(props: BookItemProps) {
 function RecoveryButton({ book }: { readonly book: Book }) {
     const recovery = useBookRecovery(book);
     return recovery && <Button variant="text" label={recovery.label} onPress={recovery.onPress} />;
-}
-
-function StateLine({ book }: { readonly book: Book }) {
-    const label = describeBookState(book);
-    if (book.status !== 'ready')
-        return (
-            <Text variant="small" color={book.status === 'failed' ? 'error' : 'secondary'}>
-                {label}
-            </Text>
-        );
-    const state = getReadingState(book);
-    return (
-        <Box flexDirection="row" alignItems="center" gap="s" marginTop="xxs">
-            {state !== 'unread' && (
-                <ProgressBar
-                    flex={1}
-                    height={3}
-                    percent={state === 'finished' ? 100 : book.progressPct}
-                    accessibilityLabel={label}
-                />
-            )}
-            <Text
-                variant="small"
-                color={state === 'updated' || state === 'caughtUp' ? 'accent' : 'secondary'}
-            >
-                {label}
-            </Text>
-        </Box>
-    );
 }
