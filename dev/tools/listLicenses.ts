@@ -40,7 +40,7 @@ function unwrapText(text: string): string {
     return paragraphs
         .map((paragraph) =>
             paragraph
-                .replace(/[-~=]{4,}/g, '')
+                .replace(/[-~=]{4,}|\*{2,}/g, '')
                 .replace(/\s+/g, ' ')
                 .trim(),
         )
@@ -69,10 +69,10 @@ function describePackage(directory: string): LicensedPackage {
     const { name, license = 'See notice', author } = readManifest(directory);
     const text = readLicenseFile(directory);
     const authorName = typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author?.name;
-    const notice =
-        license in LICENSE_TEXT_SOURCES
-            ? text.match(COPYRIGHT_PATTERN)?.[0].trim()
-            : unwrapText(text);
+    const hasSharedText =
+        !license.includes(' AND ') &&
+        Object.keys(LICENSE_TEXT_SOURCES).some((id) => license.includes(id));
+    const notice = hasSharedText ? text.match(COPYRIGHT_PATTERN)?.[0].trim() : unwrapText(text);
     return { name, license, notice: notice || (authorName ? `By ${authorName}` : '') };
 }
 
@@ -110,8 +110,8 @@ function listEmbeddedComponents(): LicensedPackage[] {
         },
         {
             name: 'Liberation fonts',
-            license: 'See notice',
-            notice: readPackageFile('pdfjs-dist/standard_fonts/LICENSE_LIBERATION'),
+            license: 'OFL-1.1',
+            notice: readPackageFile('pdfjs-dist/standard_fonts/LICENSE_LIBERATION').split('\n')[0]!,
         },
         {
             name: 'OpenJPEG',

@@ -47,9 +47,12 @@ export const library = {
         },
         collection: {
             title: 'This collection is empty',
-            message: 'Books you add to it show here.',
+            message: 'Touch and hold any book, then choose Collections to add it.',
         },
-        tag: { title: 'No books have this tag', message: 'Books you give this tag show here.' },
+        tag: {
+            title: 'No books have this tag',
+            message: 'Touch and hold any book, then choose Tags to tag it.',
+        },
     },
     action: {
         menu: 'Options for {{title}}',

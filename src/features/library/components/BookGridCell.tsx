@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
-import { darkTheme, useAppTheme } from '@/theme/theme';
+import { darkTheme, lightTheme, useAppTheme } from '@/theme/theme';
 import { describeBookState, getReadingState } from '../bookState';
 import { getBookPressProps, type BookItemProps } from './bookItem';
 import { SelectionMark } from './SelectionMark';
@@ -31,7 +31,10 @@ export function BookGridCell({ width, ...props }: BookItemProps & { readonly wid
                     </Box>
                 )}
                 {isSelected !== null && (
-                    <SelectionMark state={isSelected} style={styles.selectionMark} />
+                    <SelectionMark
+                        state={isSelected}
+                        style={[styles.selectionMark, !isSelected && styles.unselectedMark]}
+                    />
                 )}
             </Box>
             <Text variant="label" fontSize={13} lineHeight={17} numberOfLines={1}>
@@ -109,7 +112,8 @@ function StatusOverlay({ book }: { readonly book: Book }) {
 
 const styles = StyleSheet.create({
     author: { flex: 1 },
-    selectionMark: { position: 'absolute', left: 6, top: 6 },
+    selectionMark: { position: 'absolute', left: 6, top: 6, borderColor: '#FFFFFF' },
+    unselectedMark: { backgroundColor: lightTheme.colors.backdrop },
     starBadge: {
         position: 'absolute',
         right: 6,

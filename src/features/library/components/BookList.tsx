@@ -60,11 +60,12 @@ export function BookList({
 
     return (
         <FlashList
+            // FlashList keeps the row heights of a grid when it changes to one column.
+            key={layout === 'grid' ? layout : columnCount}
             ref={listRef}
             data={books}
             renderItem={renderBook}
             keyExtractor={(book) => book.id}
-            getItemType={() => layout}
             numColumns={columnCount}
             ListHeaderComponent={<Box paddingHorizontal="s">{header}</Box>}
             ListEmptyComponent={emptyState}

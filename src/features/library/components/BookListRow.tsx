@@ -20,6 +20,7 @@ export function BookListRow(props: BookItemProps) {
     const { book, isSelected, onOpenMenu } = props;
     return (
         <Card
+            flexGrow={1}
             flexDirection="row"
             alignItems="center"
             marginBottom="s"

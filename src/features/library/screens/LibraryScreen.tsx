@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import Settings from 'lucide-react-native/icons/settings';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorState, LoadingState } from '@/components/EmptyState';
@@ -33,7 +34,11 @@ async function loadOverview(core: Core) {
 
 export function LibraryScreen() {
     const { t } = useTranslation('library');
-    const { clock } = useRuntime().core;
+    const { core, services } = useRuntime();
+    // The date can change while the app is in the background.
+    const dateText = useSyncExternalStore(services.appLifecycle.subscribe, () =>
+        dayjs(core.clock.now()).format('dddd, MMMM D'),
+    );
     const navigation = useNavigation();
     const [savedFilter, setFilter] = usePreference(LIBRARY_FILTER);
     const {
@@ -58,7 +63,7 @@ export function LibraryScreen() {
     return (
         <BookListScreen
             title={t('title')}
-            subtitle={dayjs(clock.now()).format('dddd, MMMM D')}
+            subtitle={dateText}
             actions={
                 <>
                     <StreakChip />

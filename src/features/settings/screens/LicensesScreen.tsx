@@ -13,7 +13,13 @@ import licenses from '../licenses.json';
 
 type LicensedPackage = (typeof licenses.packages)[number];
 
-const LICENSE_TEXTS: Partial<Record<string, string>> = licenses.texts;
+/** Appends the standard text of each license that `license` names, unless the notice has it. */
+function composeLicenseText({ license, notice }: LicensedPackage): string {
+    const texts = Object.entries(licenses.texts)
+        .filter(([id, text]) => license.includes(id) && !notice.includes(text))
+        .map(([, text]) => text);
+    return [notice, ...texts].filter(Boolean).join('\n\n');
+}
 
 export function LicensesScreen() {
     const { t } = useTranslation('settings');
@@ -61,11 +67,7 @@ export function LicensesScreen() {
                     <Text variant="label" marginBottom="s">
                         {sheet.entry.license}
                     </Text>
-                    <Text variant="caption">
-                        {[sheet.entry.notice, LICENSE_TEXTS[sheet.entry.license]]
-                            .filter(Boolean)
-                            .join('\n\n')}
-                    </Text>
+                    <Text variant="caption">{composeLicenseText(sheet.entry)}</Text>
                 </Sheet>
             )}
         </Screen>
