@@ -1,1 +1,42 @@
-export const transfer = {} as const;
+export const transfer = {
+    title: 'Wi-Fi transfer',
+    instructions:
+        'On a computer on the same Wi-Fi, open this address and enter the PIN. Keep this screen open.',
+    address: 'Address',
+    copyAddress: 'Copy address {{url}}',
+    copied: 'Address copied',
+    pin: 'PIN',
+    pinLabel: 'PIN {{digits}}',
+    qrCode: 'QR code of the address and PIN',
+    receivedFiles: 'Received files',
+    nothingReceived: 'Files you send appear here.',
+    received: '{{received}} of {{total}}',
+    importing: 'Adding to your library…',
+    interrupted: 'Stopped before the file was complete',
+    stop: 'Stop',
+    noWifiTitle: 'Connect to Wi-Fi',
+    noWifiMessage: 'Join the same Wi-Fi network as your computer. Files never leave that network.',
+    checkAgain: 'Check again',
+    stoppedTitle: 'Transfer stopped',
+    startAgain: 'Start again',
+    stopReasons: {
+        user: 'No more files can be sent to this device.',
+        idle: 'Nothing was sent for 10 minutes.',
+        background: 'Transfer stops when you leave Inkleaf.',
+        lockout: 'A wrong PIN was entered five times. Start again for a new one.',
+        failure: 'It couldn’t start on this network.',
+    },
+    outcomes: {
+        imported: 'Added to your library',
+        attached: 'Added to your library',
+        updated: 'Updated in your library',
+        duplicate: 'Already in your library',
+        archive: 'Choose its books in Inkleaf',
+    },
+    refusals: {
+        wrongPin: 'That PIN is wrong. Check the one shown in Inkleaf.',
+        lockedOut: 'Too many wrong PINs. Start the transfer again in Inkleaf.',
+        foreignRequest: 'Open the exact address shown in Inkleaf.',
+        badRequest: 'Inkleaf couldn’t take this upload. Reload the page and try again.',
+    },
+} as const;
