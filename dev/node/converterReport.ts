@@ -17,6 +17,7 @@ export interface ImportReport {
     readonly format: string;
     readonly title?: string;
     readonly author?: string;
+    /** Whether the file declares one. */
     readonly hasCover?: boolean;
     readonly pageCount?: number;
     readonly searchable?: boolean;
@@ -57,7 +58,8 @@ async function importFile(
             return { outcome: 'archive', format: inspection.format, entries };
         }
 
-        const { format, hasCover, metadata } = inspection;
+        const { format, metadata } = inspection;
+const hasCover = inspection.hasCover || inspection.isCoverDamaged;
         const bookPath = getBookFilePath(contentId, format);
         await core.files.moveFile(input.path, bookPath);
         const { searchable } = await converter.convertBook({

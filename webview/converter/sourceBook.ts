@@ -43,6 +43,9 @@ export interface SourceTocEntry {
     readonly children?: readonly SourceTocEntry[];
 }
 
+/** Bytes are faster, since the engine keeps a blob in another process. */
+export type SourceData = Blob | Uint8Array<ArrayBuffer>;
+
 /** What every format module returns. The converter sanitizes, splits and stores it. */
 export interface SourceBook {
     readonly metadata: BookMetadata;
@@ -52,9 +55,9 @@ export interface SourceBook {
     /** Where this is empty, the converter builds the contents from the headings. */
     readonly toc: readonly SourceTocEntry[];
     /** Returns the full-size cover. The converter makes the thumbnail. */
-    loadCover?(): Promise<Blob | null>;
+    loadCover?(): Promise<SourceData | null>;
     /** Returns the image, stylesheet or font at a resolved path, or null if it is absent. */
-    loadResource?(path: string): Promise<Blob | null>;
+    loadResource?(path: string): Promise<SourceData | null>;
     /** Comics and DjVu: yields each requested page as an image file, in any order. */
     renderPages?(pageIndexes: readonly number[]): AsyncIterable<{ pageIndex: number; image: Blob }>;
     close?(): Promise<void> | void;

@@ -23,6 +23,8 @@ export type FileInspection =
           readonly format: BookFormat;
           readonly metadata: BookMetadata;
           readonly hasCover: boolean;
+          /** The file declares a cover that is not a readable image, so `hasCover` is false. */
+          readonly isCoverDamaged?: boolean;
       }
     | {
           readonly kind: 'archive';

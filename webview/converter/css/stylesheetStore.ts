@@ -1,4 +1,4 @@
-import { readBlob } from '../files/writeFile';
+import { toBytes } from '../files/writeFile';
 import type { BatchWriter } from '../jobs/batchWriter';
 import { resolveReference } from '../paths';
 import type { SourceBook } from '../sourceBook';
@@ -63,10 +63,11 @@ export function createStylesheetStore(
         const path = resolveReference(reference, basePath)?.path;
         if (path === undefined) return [];
         return storeOnce(path, async () => {
-            const blob = await book.loadResource?.(path);
-            if (!blob || blob.size > MAX_STYLESHEET_SIZE) return [];
-            return storeSheet(new TextDecoder().decode(await readBlob(blob)), path);
-        });
+            const data = await book.loadResource?.(path);
+const bytes = data && (await toBytes(data));
+if (!bytes || bytes.length > MAX_STYLESHEET_SIZE) return [];
+return storeSheet(new TextDecoder().decode(bytes), path);
+});
     }
 
     function storeEmbeddedSheet(css: string, chapterPath: string): Promise<StoredSheet[]> {

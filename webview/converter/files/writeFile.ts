@@ -1,6 +1,7 @@
 import type { FileWrite } from '@webview/protocol/converterEvents';
 import { callApp } from '../appClient';
 import { toByteString } from '../formats/reflowable/byteString';
+import type { SourceData } from '../sourceBook';
 import type { Bytes } from './loadBytes';
 
 /** Encodes to 1 MiB of base64. */
@@ -24,6 +25,6 @@ export async function writeFile(path: string, bytes: Bytes, append = false): Pro
         await callApp({ name: 'writeFile', file });
 }
 
-export async function readBlob(blob: Blob): Promise<Bytes> {
-    return new Uint8Array(await blob.arrayBuffer());
+export async function toBytes(data: SourceData): Promise<Bytes> {
+ return data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
 }

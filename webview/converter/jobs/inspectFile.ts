@@ -33,11 +33,12 @@ function cleanMetadata(metadata: BookMetadata): BookMetadata {
     };
 }
 
-/** Returns false if the book has no cover. A damaged cover does not stop the book being read. */
-async function writeCover(book: SourceBook, path: string): Promise<boolean> {
-    const base64 = await createCoverThumbnail(await book.loadCover?.().catch(() => null));
+/** A damaged cover does not stop the book being read. */
+async function writeCover(book: SourceBook, path: string): Promise<{ hasCover: boolean; isCoverDamaged: boolean }> {
+    const cover = await book.loadCover?.().catch(() => new Blob());
+    const base64 = await createCoverThumbnail(cover);
     if (base64) await callApp({ name: 'writeFile', file: { path, base64, append: false } });
-    return base64 !== null;
+    return { hasCover: Boolean(base64), isCoverDamaged: Boolean(cover) && !base64 };
 }
 
 export async function inspectFile(
@@ -59,8 +60,8 @@ export async function inspectFile(
         isKeptOpen = true;
         await keepBookOpen(openedBook);
         const { book } = openedBook;
-        const hasCover = await writeCover(book, coverPath);
-        return { kind: 'book', format, metadata: cleanMetadata(book.metadata), hasCover };
+        const coverState = await writeCover(book, coverPath);
+        return { kind: 'book', format, metadata: cleanMetadata(book.metadata), ...coverState };
     } finally {
         if (!isKeptOpen) await source.close();
     }

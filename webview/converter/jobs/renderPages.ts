@@ -1,6 +1,6 @@
 import type { InputFile, JobOfKind } from '@webview/protocol/converterCommands';
 import { AppError } from '@/domain/errors';
-import { readBlob, writeFile } from '../files/writeFile';
+import { toBytes, writeFile } from '../files/writeFile';
 import { withOpenBook } from './openBooks';
 
 export function renderPages(
@@ -12,7 +12,7 @@ export function renderPages(
             throw new AppError('formatUnsupported', `format ${format} has no page images`);
         const pageIndexes = [...new Set(pages.map((page) => page.pageIndex))];
         for await (const { pageIndex, image } of book.renderPages(pageIndexes)) {
-            const bytes = await readBlob(image);
+            const bytes = await toBytes(image);
             for (const page of pages)
                 if (page.pageIndex === pageIndex) await writeFile(page.outputPath, bytes);
         }

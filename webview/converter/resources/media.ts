@@ -1,8 +1,8 @@
 import type { Bytes } from '../files/loadBytes';
-import { encodeBase64, readBlob } from '../files/writeFile';
+import { encodeBase64, toBytes } from '../files/writeFile';
 import { getSvgReference } from '../html/rewriteImages';
 import { resolveReference } from '../paths';
-import type { SourceBook } from '../sourceBook';
+import type { SourceBook, SourceData } from '../sourceBook';
 
 const FILE_TYPES = [
     { extension: 'jpg', mediaType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
@@ -18,6 +18,8 @@ const FILE_TYPES = [
     { extension: 'svg', mediaType: 'image/svg+xml', signature: /<(svg:)?svg[\s>]/ },
 ];
 const SIGNATURE_SIZE = 2048;
+/** Up to this size a data URL loads faster than a blob, which goes through another process. */
+const MAX_DATA_URL_SIZE = 512 * 1024;
 
 /** An image or font whose type is taken from its content, since books often mislabel them. */
 export interface Media {
@@ -26,12 +28,16 @@ export interface Media {
     readonly mediaType: string;
 }
 
-export async function identifyMedia(blob: Blob | null | undefined): Promise<Media | null> {
-    if (!blob) return null;
-    const bytes = await readBlob(blob);
+export async function identifyMedia(data: SourceData | null | undefined): Promise<Media | null> {
+if (!data) return null;
+const bytes = await toBytes(data);
     const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_SIZE));
     const type = FILE_TYPES.find(({ signature }) => signature.test(head));
     return type ? { bytes, extension: type.extension, mediaType: type.mediaType } : null;
+}
+
+function toDataUrl({ bytes, mediaType }: Media): string {
+return `data:${mediaType};base64,${encodeBase64(bytes)}`;
 }
 
 /** Loads an image or font. An SVG gets its pictures embedded, since an <img> loads none for it. */
@@ -48,11 +54,7 @@ export async function loadMedia(
     for (const image of svg.querySelectorAll('image')) {
         const target = resolveReference(getSvgReference(image), path);
         const picture = target && (await identifyMedia(await book.loadResource?.(target.path)));
-        if (picture)
-            image.setAttribute(
-                'href',
-                `data:${picture.mediaType};base64,${encodeBase64(picture.bytes)}`,
-            );
+        if (picture) image.setAttribute('href', toDataUrl(picture));
     }
     return {
         ...media,
@@ -61,11 +63,13 @@ export async function loadMedia(
 }
 
 /** Resolves once the size is known, without decoding the pixels. Null if the image is damaged. */
-export function loadImage({ bytes, mediaType }: Media): Promise<HTMLImageElement | null> {
+export function loadImage(media: Media): Promise<HTMLImageElement | null> {
+    const { bytes, mediaType } = media;
     const image = new Image();
-    image.src = URL.createObjectURL(new Blob([bytes], { type: mediaType }));
+    const url = bytes.length <= MAX_DATA_URL_SIZE ? toDataUrl(media) : URL.createObjectURL(new Blob([bytes], { type: mediaType }));
     return new Promise<HTMLImageElement | null>((resolve) => {
         image.onload = () => resolve(image);
         image.onerror = () => resolve(null);
-    }).finally(() => URL.revokeObjectURL(image.src));
+        image.src = url;
+    }).finally(() => url.startsWith('blob:') && URL.revokeObjectURL(url));
 }

@@ -1,3 +1,4 @@
+import type { Bytes } from '../../files/loadBytes';
 import { getFileName } from '../../paths';
 import { loadMedia } from '../../resources/media';
 import type { OpenBook, SourceChapter } from '../../sourceBook';
@@ -41,9 +42,9 @@ export const openBook: OpenBook = async (context) => {
         if (!metadata.workId && container.getFileSize(path) <= MAX_PREFACE_SIZE)
             Object.assign(metadata, readWorkPreface(await container.readText(path)));
 
-    async function loadResource(path: string): Promise<Blob | null> {
+    async function loadResource(path: string): Promise<Bytes | null> {
         const bytes = await container.readBytes(path);
-        return bytes && new Blob([await deobfuscate(path, bytes)]);
+        return bytes && deobfuscate(path, bytes);
     }
 
     const resolution = getMeta('rendition:viewport') || getMeta('original-resolution');
@@ -56,7 +57,7 @@ export const openBook: OpenBook = async (context) => {
         async loadCover() {
             const path = await findCoverPath(container, packageDocument);
             const cover = path === undefined ? null : await loadMedia({ loadResource }, path);
-            return cover && new Blob([cover.bytes]);
+            return cover?.bytes ?? null;
         },
     };
 };
