@@ -59,7 +59,7 @@ async function importFile(
         }
 
         const { format, metadata } = inspection;
-const hasCover = inspection.hasCover || inspection.isCoverDamaged;
+        const hasCover = inspection.hasCover || inspection.isCoverDamaged;
         const bookPath = getBookFilePath(contentId, format);
         await core.files.moveFile(input.path, bookPath);
         const { searchable } = await converter.convertBook({

@@ -86,7 +86,7 @@ export const inspectionSchema = z.discriminatedUnion('kind', [
         format: z.enum(BOOK_FORMATS),
         metadata: bookMetadataSchema,
         hasCover: z.boolean(),
-isCoverDamaged: z.boolean(),
+        isCoverDamaged: z.boolean(),
     }),
     z.object({
         kind: z.literal('archive'),

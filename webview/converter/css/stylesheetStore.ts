@@ -64,10 +64,10 @@ export function createStylesheetStore(
         if (path === undefined) return [];
         return storeOnce(path, async () => {
             const data = await book.loadResource?.(path);
-const bytes = data && (await toBytes(data));
-if (!bytes || bytes.length > MAX_STYLESHEET_SIZE) return [];
-return storeSheet(new TextDecoder().decode(bytes), path);
-});
+            const bytes = data && (await toBytes(data));
+            if (!bytes || bytes.length > MAX_STYLESHEET_SIZE) return [];
+            return storeSheet(new TextDecoder().decode(bytes), path);
+        });
     }
 
     function storeEmbeddedSheet(css: string, chapterPath: string): Promise<StoredSheet[]> {

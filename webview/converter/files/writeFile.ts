@@ -26,5 +26,5 @@ export async function writeFile(path: string, bytes: Bytes, append = false): Pro
 }
 
 export async function toBytes(data: SourceData): Promise<Bytes> {
- return data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
+    return data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
 }

@@ -34,7 +34,10 @@ function cleanMetadata(metadata: BookMetadata): BookMetadata {
 }
 
 /** A damaged cover does not stop the book being read. */
-async function writeCover(book: SourceBook, path: string): Promise<{ hasCover: boolean; isCoverDamaged: boolean }> {
+async function writeCover(
+    book: SourceBook,
+    path: string,
+): Promise<{ hasCover: boolean; isCoverDamaged: boolean }> {
     const cover = await book.loadCover?.().catch(() => new Blob());
     const base64 = await createCoverThumbnail(cover);
     if (base64) await callApp({ name: 'writeFile', file: { path, base64, append: false } });

@@ -6,7 +6,9 @@ const MAX_THUMBNAIL_HEIGHT = 960;
 const JPEG_QUALITY = 0.85;
 
 /** Returns a JPEG as base64, or null if `cover` is not a readable image. */
-export async function createCoverThumbnail(cover: SourceData | null | undefined): Promise<string | null> {
+export async function createCoverThumbnail(
+    cover: SourceData | null | undefined,
+): Promise<string | null> {
     const media = await identifyMedia(cover);
     const image = media && (await loadImage(media));
     if (!media || !image?.naturalWidth || !image.naturalHeight) return null;

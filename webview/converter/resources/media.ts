@@ -29,15 +29,15 @@ export interface Media {
 }
 
 export async function identifyMedia(data: SourceData | null | undefined): Promise<Media | null> {
-if (!data) return null;
-const bytes = await toBytes(data);
+    if (!data) return null;
+    const bytes = await toBytes(data);
     const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_SIZE));
     const type = FILE_TYPES.find(({ signature }) => signature.test(head));
     return type ? { bytes, extension: type.extension, mediaType: type.mediaType } : null;
 }
 
 function toDataUrl({ bytes, mediaType }: Media): string {
-return `data:${mediaType};base64,${encodeBase64(bytes)}`;
+    return `data:${mediaType};base64,${encodeBase64(bytes)}`;
 }
 
 /** Loads an image or font. An SVG gets its pictures embedded, since an <img> loads none for it. */
@@ -66,7 +66,10 @@ export async function loadMedia(
 export function loadImage(media: Media): Promise<HTMLImageElement | null> {
     const { bytes, mediaType } = media;
     const image = new Image();
-    const url = bytes.length <= MAX_DATA_URL_SIZE ? toDataUrl(media) : URL.createObjectURL(new Blob([bytes], { type: mediaType }));
+    const url =
+        bytes.length <= MAX_DATA_URL_SIZE
+            ? toDataUrl(media)
+            : URL.createObjectURL(new Blob([bytes], { type: mediaType }));
     return new Promise<HTMLImageElement | null>((resolve) => {
         image.onload = () => resolve(image);
         image.onerror = () => resolve(null);
