@@ -78,7 +78,7 @@ const TEXTS = [
     [
         'English UTF-8 with one damaged byte',
         Buffer.concat([
-            Buffer.from('“It’s the end of the road,” she said to him. '.repeat(4)),
+            Buffer.from('“It’s the end of the road,” she said to him.'),
             Buffer.of(0xff, 0x2e),
         ]),
         '“It’s',
