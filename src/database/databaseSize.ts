@@ -15,7 +15,11 @@ export async function measureDatabase(executor: SqlExecutor): Promise<DatabaseSi
     return size;
 }
 
-/** Shrinks the file by its `freeSize`. */
-export function releaseFreePages(executor: SqlExecutor): Promise<void> {
-    return executor.run('PRAGMA incremental_vacuum');
+/**
+ * Shrinks the file by its `freeSize`. The commit that sets FULL mode releases every free page, while
+ * `PRAGMA incremental_vacuum` releases one for each step and a driver may step it only once.
+ */
+export async function releaseFreePages(executor: SqlExecutor): Promise<void> {
+    await executor.run('PRAGMA auto_vacuum = FULL');
+    await executor.run('PRAGMA auto_vacuum = INCREMENTAL');
 }
