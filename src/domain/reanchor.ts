@@ -77,6 +77,12 @@ function findExactOffset(text: string, quote: TextQuote, expectedOffset: number)
     return hasContext || isDistinctive ? best.offset : null;
 }
 
+/** Returns the offset after the quote's prefix, if that text is distinctive and unchanged. */
+function findOffsetAfterPrefix(text: string, { prefix }: TextQuote): number | null {
+    const offset = prefix.length >= MIN_DISTINCTIVE_LENGTH ? text.indexOf(prefix) : -1;
+    return offset >= 0 && offset === text.lastIndexOf(prefix) ? offset + prefix.length : null;
+}
+
 function findApproximateOffset(
     text: string,
     { prefix, exact, suffix }: TextQuote,
@@ -139,6 +145,7 @@ export function createTextAnchorer(chapters: readonly ChapterText[]): TextAnchor
             const expectedOffset = estimateOffset(anchor);
             const offset =
                 findExactOffset(text, quote, expectedOffset) ??
+                findOffsetAfterPrefix(text, quote) ??
                 findApproximateOffset(text, quote, expectedOffset);
             return offset === null ? null : toLocator(offset);
         },

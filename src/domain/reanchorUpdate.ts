@@ -36,9 +36,12 @@ export function findFirstNewChapter(
 
     // Chapter 0 is the preface, whose statistics change with every version.
     const candidates = chapters.slice(1);
+    const unknownChapters = candidates.filter(hasNewText);
+    // With more unknown chapters than added ones, some were rewritten, and those keep their labels.
+    const hasRewrites = unknownChapters.length > chapters.length - previousChapters.length;
     const chapter =
-        candidates.find((candidate) => hasNewLabel(candidate) && hasNewText(candidate)) ??
-        candidates.find(hasNewText) ??
+        (hasRewrites ? unknownChapters.find(hasNewLabel) : undefined) ??
+        unknownChapters[0] ??
         candidates.find(hasNewLabel);
     return chapter ? chapters.indexOf(chapter) : null;
 }

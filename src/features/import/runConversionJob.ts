@@ -4,6 +4,7 @@ import { updateBookDeviceState } from '@/database/bookRepository';
 import {
     addConversionAttempts,
     deleteConversionJob,
+    deleteOrphanConversionJobs,
     type ConversionJob,
 } from '@/database/conversionJobRepository';
 import { isContentReferenced } from '@/database/importRepository';
@@ -87,6 +88,7 @@ export async function runConversionJob(
         const errorCode = options.signal?.aborted ? 'cancelled' : getErrorCode(error);
         if (isTransientError(errorCode)) {
             await addConversionAttempts(core.libraryDatabase, contentId, -1);
+            await deleteOrphanConversionJobs(core.libraryDatabase);
         } else {
             await failBook(core, job, errorCode);
         }

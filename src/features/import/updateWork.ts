@@ -149,7 +149,7 @@ export async function updateWork(
                 await resumeAtNewChapter(transaction, book.id, version, newChapterCount, now);
             }
         });
-        return book.status === 'missing'
+        return previousChapters === null
             ? { kind: 'attached', bookId: book.id }
             : { kind: 'updated', bookId: book.id, newChapterCount };
     } finally {
