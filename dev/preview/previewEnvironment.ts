@@ -37,5 +37,5 @@ export function createPreviewEnvironment(files: FileStore): PreviewEnvironment {
 
 /** Returns the address of the loopback server `portOffset` ports above the preview's own. */
 export function getSideServerHost(portOffset: number): string {
-    return `127.0.0.1:${Number(location.port) + portOffset}`;
+    return `${location.hostname}:${Number(location.port) + portOffset}`;
 }

@@ -1,5 +1,6 @@
 import { openCore, type Core } from '@/core/core';
 import { createConverter } from '@/features/conversion/createConverter';
+import { createWorkDownloader, type WorkDownloader } from '@/features/discover/workDownloader';
 import { createImporter } from '@/features/import/createImporter';
 import { createSearchIndexer, type SearchIndexer } from '@/features/search/searchIndexer';
 import { createSpeechPlayer, type SpeechPlayer } from '@/features/speech/speechPlayer';
@@ -16,6 +17,7 @@ export interface Runtime {
     readonly searchIndexer: SearchIndexer;
     readonly speechPlayer: SpeechPlayer;
     readonly syncController: SyncController;
+    readonly workDownloader: WorkDownloader;
 }
 
 export async function createRuntime(services: Services): Promise<Runtime> {
@@ -25,6 +27,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     const searchIndexer = createSearchIndexer(core);
     const speechPlayer = createSpeechPlayer(core, services);
     const syncController = createSyncController(core, services);
+    const workDownloader = createWorkDownloader(core, importer, services);
 
     await importer.start();
     searchIndexer.start();
@@ -32,5 +35,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     syncController.start();
     createWidgetPublisher(core, services).start();
 
-    return { core, services, converter, importer, searchIndexer, speechPlayer, syncController };
+    return {
+        core,
+        services,
+        converter,
+        importer,
+        searchIndexer,
+        speechPlayer,
+        syncController,
+        workDownloader,
+    };
 }
