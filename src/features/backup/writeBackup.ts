@@ -1,0 +1,72 @@
+import type { Core } from '@/core/core';
+import { listSessionRows, listStatisticsBookRows } from '@/database/backupRepository';
+import type { SqlExecutor } from '@/database/database';
+import { selectRecords } from '@/database/sync/recordRepository';
+import { isDeletedWithBook } from '@/domain/sync/conflicts';
+import type { LibraryRecord } from '@/domain/sync/libraryRecord';
+import { runMergeTransaction } from '@/features/sync/engine/mergeTransaction';
+import {
+    BACKUP_BATCH_SIZE,
+    BACKUP_FORMAT_NAME,
+    BACKUP_VERSION,
+    joinLines,
+    sessionSchema,
+    statisticsBookSchema,
+} from './backupFormat';
+
+type AppendLines = (lines: readonly string[]) => Promise<void>;
+
+/** Appends the lines of every row, reading the rows in batches in the order of their ids. */
+async function appendRows<Row extends { readonly id?: unknown }>(
+    appendLines: AppendLines,
+    listRows: (afterId: string) => Promise<Row[]>,
+    toLines: (row: Row) => string[],
+): Promise<void> {
+    for (
+        let rows = await listRows('');
+        rows.length > 0;
+        rows = await listRows(String(rows.at(-1)?.id))
+    ) {
+        await appendLines(rows.flatMap(toLines));
+    }
+}
+
+function isTombstone(record: LibraryRecord): boolean {
+    return record.kind === 'book' ? isDeletedWithBook(record, record) : record.data === null;
+}
+
+async function appendLibrary(executor: SqlExecutor, appendLines: AppendLines): Promise<void> {
+    // Without tombstones, restoring a backup deletes nothing.
+    await appendRows(
+        appendLines,
+        (afterId) =>
+            selectRecords(
+                executor,
+                `WHERE id > ? AND pendingAction IS NOT 'delete' ORDER BY id LIMIT ?`,
+                [afterId, BACKUP_BATCH_SIZE],
+            ),
+        ({ record, payload }) => (isTombstone(record) ? [] : [payload]),
+    );
+    await appendRows(
+        appendLines,
+        (afterId) => listStatisticsBookRows(executor, afterId, BACKUP_BATCH_SIZE),
+        (row) => [JSON.stringify({ statisticsBook: statisticsBookSchema.parse(row) })],
+    );
+    await appendRows(
+        appendLines,
+        (afterId) => listSessionRows(executor, afterId, BACKUP_BATCH_SIZE),
+        (row) => [JSON.stringify({ session: sessionSchema.parse(row) })],
+    );
+}
+
+/** Writes all library data and statistics to `path`. */
+export async function writeBackup(core: Core, path: string): Promise<void> {
+    const { files, libraryDatabase, clock } = core;
+    const appendLines: AppendLines = (lines) =>
+        files.write(path, joinLines(lines), { append: true });
+    const header = { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, createdAt: clock.now() };
+    await runMergeTransaction(core);
+    await files.write(path, joinLines([JSON.stringify(header)]));
+    await libraryDatabase.runTransaction((snapshot) => appendLibrary(snapshot, appendLines));
+    await appendLines([JSON.stringify({ sha256: await files.hashFile(path) })]);
+}
