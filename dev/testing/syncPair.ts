@@ -1,0 +1,40 @@
+import { runSync } from '@/features/sync/engine/runSync';
+import type { Core } from '@/core/core';
+import { selectBooks } from '@/database/bookRepository';
+import type { Book, BookRecord } from '@/domain/book';
+import { FakeSyncStore } from '../FakeSyncStore';
+import { SHARED_FILE_HASH } from './syncDevice';
+import { addTestBook } from './testBooks';
+import { createTestCore } from './testCore';
+
+export function listLiveBooks(core: Core): Promise<Book[]> {
+    return selectBooks(core.libraryDatabase, 'WHERE deletedAt IS NULL ORDER BY title');
+}
+
+/** Two empty devices on one cloud account. For Jest only. */
+export async function createDevicePair() {
+    const [phone, tablet] = [await createTestCore(), await createTestCore()];
+    const store = new FakeSyncStore();
+    return {
+        phone,
+        tablet,
+        store,
+        advanceClocks(durationMs: number): void {
+            phone.clock.advance(durationMs);
+            tablet.clock.advance(durationMs);
+        },
+        async syncBoth(): Promise<void> {
+            for (const core of [phone, tablet, phone]) await runSync(core, store);
+        },
+    };
+}
+
+/** Two devices in sync that have both imported the same file. */
+export async function createPairWithBook(overrides: Partial<BookRecord> = {}) {
+    const pair = await createDevicePair();
+    const details = { fileHash: SHARED_FILE_HASH, ...overrides };
+    const phoneBookId = (await addTestBook(pair.phone, details)).id;
+    const tabletBookId = (await addTestBook(pair.tablet, details)).id;
+    await pair.syncBoth();
+    return { ...pair, phoneBookId, tabletBookId };
+}
