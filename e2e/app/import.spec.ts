@@ -57,6 +57,7 @@ test('acceptance 3: a ZIP lists 2 supported entries and 1 unsupported, and adds 
     await expect(page.getByText('2 supported · 1 unsupported')).toBeVisible();
     await expect(page.getByRole('checkbox')).toHaveCount(2);
     await expect(page.getByText('setup.exe')).toBeVisible();
+    await page.getByRole('button', { name: 'Select all' }).click();
     await page.getByRole('button', { name: 'Import 2 books' }).click();
 
     await expect(page.getByText('Added 2 of 2')).toBeVisible();
@@ -85,8 +86,10 @@ test('offers the archives of one batch one after another', async ({ page }) => {
         buildArchive('second.zip', [buildBook('Cedar'), buildBook('Elm')]),
     ]);
 
-    await page.getByRole('checkbox', { name: 'Birch.epub' }).click();
+    await page.getByRole('checkbox', { name: 'Alder.epub' }).click();
     await page.getByRole('button', { name: 'Import 1 book' }).click();
+    await expect(page.getByText('first.zip')).toBeHidden();
+    await page.getByRole('button', { name: 'Select all' }).click();
     await page.getByRole('button', { name: 'Import 2 books' }).click();
 
     await expect.poll(() => listReadyTitles(page)).toEqual(['Alder', 'Cedar', 'Elm']);

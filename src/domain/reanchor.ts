@@ -6,8 +6,8 @@ const MIN_CONTEXT_LENGTH = 12;
 /** A quote this long that occurs once is at its own passage, whatever its context. */
 const MIN_DISTINCTIVE_LENGTH = 24;
 const MAX_ERROR_RATE = 0.25;
-/** The approximate search runs in JavaScript, so it covers only this much text on each side. */
-const APPROXIMATE_SEARCH_RADIUS = 100_000;
+/** The text on each side of the expected offset that the first and the approximate search cover. */
+const NEARBY_RADIUS = 100_000;
 
 export interface ChapterText {
     readonly label: string;
@@ -55,8 +55,25 @@ function measureMatchingContext(text: string, start: number, quote: TextQuote): 
     return before + after;
 }
 
+/** Returns the offset of a quote that has not moved far and has its whole context. */
+function findNearbyOffset(
+    text: string,
+    { prefix, exact, suffix }: TextQuote,
+    expectedOffset: number,
+): number | null {
+    const pattern = prefix + exact + suffix;
+    const windowStart = Math.max(0, expectedOffset - NEARBY_RADIUS);
+    const windowText = text.slice(windowStart, expectedOffset + NEARBY_RADIUS);
+    const index = windowText.indexOf(pattern);
+    const isUnique = index >= 0 && !windowText.includes(pattern, index + 1);
+    return isUnique ? windowStart + index + prefix.length : null;
+}
+
 function findExactOffset(text: string, quote: TextQuote, expectedOffset: number): number | null {
     if (quote.exact === '') return null;
+    const nearbyOffset = findNearbyOffset(text, quote, expectedOffset);
+    if (nearbyOffset !== null) return nearbyOffset;
+
     let best: { offset: number; contextLength: number; distance: number } | null = null;
     let occurrenceCount = 0;
     let offset = text.indexOf(quote.exact);
@@ -89,8 +106,8 @@ function findApproximateOffset(
     expectedOffset: number,
 ): number | null {
     const pattern = prefix + exact + suffix;
-    const windowStart = Math.max(0, expectedOffset - APPROXIMATE_SEARCH_RADIUS);
-    const windowText = text.slice(windowStart, expectedOffset + APPROXIMATE_SEARCH_RADIUS);
+    const windowStart = Math.max(0, expectedOffset - NEARBY_RADIUS);
+    const windowText = text.slice(windowStart, expectedOffset + NEARBY_RADIUS);
     const [offset] = searchApproximately(windowText, pattern, pattern.length * MAX_ERROR_RATE)
         .map((match) => windowStart + Math.min(match.start + prefix.length, match.end))
         .sort(

@@ -18,8 +18,11 @@ export function createDeviceImportSourceServices(files: FileStore): ImportSource
             intermediates: true,
             idempotent: true,
         });
-        await new File(uri).move(new File(files.getUri(path)));
-        return { ...file, source: { path } };
+        // If the move fails, the importer tries a copy and reports the error for this file alone.
+        return new File(uri).move(new File(files.getUri(path))).then(
+            () => ({ ...file, source: { path } }),
+            () => ({ ...file, source: { uri } }),
+        );
     }
 
     return {

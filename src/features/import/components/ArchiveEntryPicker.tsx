@@ -16,7 +16,7 @@ interface ArchiveEntryPickerProps {
     onClose(): void;
 }
 
-/** Lists the supported entries first, all selected at the start. */
+/** Lists the supported entries first. */
 export function ArchiveEntryPicker({ entries, onImport, onClose }: ArchiveEntryPickerProps) {
     const { t } = useTranslation(['importing', 'common']);
     const { spacing } = useAppTheme();
@@ -27,7 +27,7 @@ export function ArchiveEntryPicker({ entries, onImport, onClose }: ArchiveEntryP
         const unsupported = entries.filter((entry) => !entry.supported);
         return [new Set(supported.map(({ path }) => path)), [...supported, ...unsupported]];
     }, [entries]);
-    const [selectedPaths, setSelectedPaths] = useState<ReadonlySet<string>>(supportedPaths);
+    const [selectedPaths, setSelectedPaths] = useState<ReadonlySet<string>>(new Set());
     const toggleEntry = useCallback((entryPath: string) => {
         setSelectedPaths((previousPaths) => {
             const paths = new Set(previousPaths);
