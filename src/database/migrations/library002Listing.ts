@@ -5,9 +5,16 @@
 export const library002Listing = `
 CREATE INDEX books_by_recency ON books (coalesce(lastOpenedAt, addedAt)) WHERE deletedAt IS NULL;
 CREATE INDEX books_by_added_time ON books (addedAt) WHERE deletedAt IS NULL;
-CREATE INDEX books_by_opened_time ON books (lastOpenedAt) WHERE deletedAt IS NULL;
+CREATE INDEX books_by_opened_time ON books (lastOpenedAt)
+    WHERE lastOpenedAt IS NOT NULL AND deletedAt IS NULL;
 CREATE INDEX books_by_reading_state ON books (deletedAt, favorite, finishedAt, id)
     WHERE deletedAt IS NULL;
+
+-- The checks at launch run before the first listing, so they must not read the whole table.
+CREATE INDEX books_importing ON books (status) WHERE status = 'importing';
+CREATE INDEX books_unindexed ON books (addedAt) WHERE NOT isIndexed AND deletedAt IS NULL;
+CREATE INDEX books_with_file ON books (lastOpenedAt, contentId, format, status, deletedAt)
+    WHERE contentId IS NOT NULL AND deletedAt IS NULL;
 
 CREATE TABLE book_sort_keys (
     bookId TEXT PRIMARY KEY REFERENCES books (id) ON DELETE CASCADE,
