@@ -1,12 +1,18 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { chromium, type Browser, type BrowserContext, type Page } from '@playwright/test';
+import { chromium, type Browser, type BrowserContext } from '@playwright/test';
 import { PAGES_DIRECTORY } from '@webview/build/paths';
 import { openCore, type Core } from '@/core/core';
 import { createConverter, type HostedConverter } from '@/features/conversion/createConverter';
 import type { ConverterPage } from '@/features/conversion/pageSession';
 import { createPreviewArchiveServices } from '../standIns/archives';
 import { getChromiumLaunchOptions } from './chromium';
+import {
+    createObservedTabOpener,
+    createUnobservedTabOpener,
+    type OpenTab,
+    type Tab,
+} from './converterTabs';
 import { createNodeStorageServices } from './nodeStorageServices';
 import { createTemporaryDirectory, removeDirectory } from './temporaryDirectory';
 
@@ -14,7 +20,7 @@ import { createTemporaryDirectory, removeDirectory } from './temporaryDirectory'
 export interface NodeConverter {
     readonly core: Core;
     readonly converter: HostedConverter;
-    /** Holds the converter page, for observing its requests and errors. */
+    /** Holds the converter page if `isObserved` was set, for watching its requests and errors. */
     readonly browserContext: BrowserContext;
     close(): Promise<void>;
 }
@@ -27,49 +33,52 @@ export function launchConverterBrowser(): Promise<Browser> {
 }
 
 /** Passes messages as the phone's web view does: one native binding in, evaluated scripts out. */
-async function connectPage(page: Page, converterPage: ConverterPage): Promise<void> {
-    page.on('crash', converterPage.handleCrash);
-    page.on('close', converterPage.handleCrash);
-    const [session] = await Promise.all([
-        page.context().newCDPSession(page),
-        page.goto(pathToFileURL(path.join(PAGES_DIRECTORY, 'converter.html')).href),
-    ]);
-    session.on('Runtime.bindingCalled', ({ payload }) => converterPage.handleMessage(payload));
-    await session.send('Runtime.addBinding', { name: BINDING_NAME });
-    await session.send('Runtime.evaluate', {
-        expression: `void (window.ReactNativeWebView = { postMessage: (data) => ${BINDING_NAME}(data) })`,
+async function connectPage(openTab: OpenTab, page: ConverterPage): Promise<Tab> {
+    const url = pathToFileURL(path.join(PAGES_DIRECTORY, 'converter.html')).href;
+    const tab = await openTab(url, {
+        onBindingCall: page.handleMessage,
+        onCrash: page.handleCrash,
     });
-    converterPage.handleLoad({
+    const evaluate = (expression: string) => tab.sendCommand('Runtime.evaluate', { expression });
+    await tab.sendCommand('Runtime.addBinding', { name: BINDING_NAME });
+    await evaluate(
+        `void (window.ReactNativeWebView = { postMessage: (data) => ${BINDING_NAME}(data) })`,
+    );
+    page.handleLoad({
         postMessage(message) {
-            const expression = `window.dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
-            session.send('Runtime.evaluate', { expression }).catch(converterPage.handleCrash);
+            const event = `new MessageEvent('message', { data: ${JSON.stringify(message)} })`;
+            evaluate(`window.dispatchEvent(${event})`).catch(page.handleCrash);
         },
     });
+    return tab;
 }
 
 /** Does what `ConverterHost` does in the app: opens and closes the page as `converter` asks. */
-export function hostConverterPage({ host }: HostedConverter, context: BrowserContext): void {
-    let openingPage: Promise<Page> | null = null;
+function hostConverterPage({ host }: HostedConverter, openTab: OpenTab): void {
+    let connectingTab: Promise<Tab> | null = null;
     host.subscribe(() => {
-        openingPage?.then((page) => page.close()).catch(() => undefined);
-        const converterPage = host.getPage();
-        openingPage = converterPage && context.newPage();
-        if (converterPage)
-            openingPage
-                ?.then((page) => connectPage(page, converterPage))
-                .catch(converterPage.handleCrash);
+        connectingTab?.then((tab) => tab.close()).catch(() => undefined);
+        const page = host.getPage();
+        connectingTab = page && connectPage(openTab, page);
+        connectingTab?.catch(() => page?.handleCrash());
     });
 }
 
 /** `browser` must come from `launchConverterBrowser`. */
-export async function openNodeConverter(browser: Browser): Promise<NodeConverter> {
+export async function openNodeConverter(
+    browser: Browser,
+    { isObserved = false } = {},
+): Promise<NodeConverter> {
     const rootDirectory = createTemporaryDirectory();
     const [core, browserContext] = await Promise.all([
         openCore(createNodeStorageServices(rootDirectory)),
         browser.newContext(),
     ]);
     const converter = createConverter(core, createPreviewArchiveServices(core.files));
-    hostConverterPage(converter, browserContext);
+    hostConverterPage(
+        converter,
+        isObserved ? createObservedTabOpener(browserContext) : createUnobservedTabOpener(browser),
+    );
     return {
         core,
         converter,

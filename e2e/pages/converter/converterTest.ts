@@ -50,7 +50,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     ],
     nodeConverter: [
         async ({ converterBrowser }, provide) => {
-            const nodeConverter = await openNodeConverter(converterBrowser);
+            const nodeConverter = await openNodeConverter(converterBrowser, { isObserved: true });
             await provide(nodeConverter);
             await nodeConverter.close();
         },

@@ -1,5 +1,5 @@
 import { PART_SIZE } from '@webview/protocol/converterLimits';
-import { concatenateBytes, type Bytes } from '../../files/loadBytes';
+import { releaseBytes, type Bytes } from '../../files/loadBytes';
 import { getCheckpointSuffix, getPartSuffix, type WorkerEvent, type WorkerSetup } from './messages';
 
 const POLL_INTERVAL_MS = 5;
@@ -56,8 +56,11 @@ export function createInputReader({
         if (!part) {
             postEvent({ type: 'partRequest', partIndex });
             part = waitForFile(uriPrefix + getPartSuffix(partIndex));
-            const [oldestIndex = 0] = parts.keys();
-            if (parts.size === CACHED_PART_COUNT) parts.delete(oldestIndex);
+            const [oldest] = parts;
+            if (oldest && parts.size === CACHED_PART_COUNT) {
+                parts.delete(oldest[0]);
+                releaseBytes(oldest[1]);
+            }
             parts.set(partIndex, part);
         }
         return part;
@@ -86,27 +89,33 @@ export interface OutputWriter {
 
 /** Posts output in chunks, and blocks while the page is more than one checkpoint behind. */
 export function createOutputWriter({ uriPrefix }: WorkerSetup): OutputWriter {
-    const pendingWrites: Bytes[] = [];
+    const pendingBytes = new Uint8Array(OUTPUT_CHUNK_SIZE);
     let pendingSize = 0;
     let chunkCount = 0;
 
     function flush(): void {
-        postEvent({ type: 'output', bytes: concatenateBytes(pendingWrites.splice(0)) });
+        postEvent({ type: 'output', bytes: pendingBytes.slice(0, pendingSize) });
         pendingSize = 0;
+    }
+
+    function postFullChunk(): void {
+        flush();
+        chunkCount += 1;
+        if (chunkCount % CHUNKS_PER_CHECKPOINT !== 0) return;
+        const checkpointIndex = chunkCount / CHUNKS_PER_CHECKPOINT;
+        postEvent({ type: 'checkpoint', checkpointIndex });
+        if (checkpointIndex > 1) waitForFile(uriPrefix + getCheckpointSuffix(checkpointIndex - 1));
     }
 
     return {
         write(bytes) {
-            pendingWrites.push(bytes.slice());
-            pendingSize += bytes.length;
-            if (pendingSize < OUTPUT_CHUNK_SIZE) return;
-            flush();
-            chunkCount += 1;
-            if (chunkCount % CHUNKS_PER_CHECKPOINT !== 0) return;
-            const checkpointIndex = chunkCount / CHUNKS_PER_CHECKPOINT;
-            postEvent({ type: 'checkpoint', checkpointIndex });
-            if (checkpointIndex > 1)
-                waitForFile(uriPrefix + getCheckpointSuffix(checkpointIndex - 1));
+            for (let offset = 0; offset < bytes.length;) {
+                const range = bytes.subarray(offset, offset + OUTPUT_CHUNK_SIZE - pendingSize);
+                pendingBytes.set(range, pendingSize);
+                pendingSize += range.length;
+                offset += range.length;
+                if (pendingSize === OUTPUT_CHUNK_SIZE) postFullChunk();
+            }
         },
         flush,
     };
