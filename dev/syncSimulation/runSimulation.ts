@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { countPendingChanges } from '@/database/sync/stateRepository';
 import { runSync } from '@/features/sync/engine/runSync';
 import { SyncError, type SyncStore } from '@/platform/sync';
-import { FakeSyncStore, type FakeSyncMode } from '../FakeSyncStore';
+import type { FakeSyncMode } from '../FakeSyncStore';
 import { readLibrarySnapshot, type FaultyCore, type LibrarySnapshot } from '../testing/syncDevice';
+import { SIMULATED_CLOUDS, type CloudName } from './simulatedClouds';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import { SIMULATED_EDITS, type EditName, type History } from './simulatedEdits';
 
@@ -84,13 +85,14 @@ function checkHistory(history: History, snapshot: LibrarySnapshot): void {
 }
 
 async function runScenario(
+    cloudName: CloudName,
     devices: readonly SimulatedDevice[],
     { clockSkewsMs, pageSize, steps }: ValueOf<typeof scenarioArbitrary>,
 ): Promise<void> {
     let time = START_TIME;
-    const store = new FakeSyncStore();
-    store.pageSize = pageSize;
+    const cloud = SIMULATED_CLOUDS[cloudName](pageSize);
     const cores: FaultyCore[] = [];
+    const syncDevice = (index: number) => runSync(cores[index]!, cloud.getStore(index));
     for (const [index, device] of devices.entries()) {
         cores.push(await device.install(() => time + clockSkewsMs[index]!));
     }
@@ -115,22 +117,23 @@ async function runScenario(
 
     async function runSyncStep(step: ValueOf<typeof syncStep>): Promise<void> {
         const core = cores[step.deviceIndex]!;
+        const store = cloud.getStore(step.deviceIndex);
         let { concurrentStep } = step;
         const racingStore: SyncStore = {
             pull: (sinceChangeTag) => store.pull(sinceChangeTag),
             delete: (ids) => store.delete(ids),
             async push(records) {
                 if (concurrentStep) {
-                    const otherCore = cores[concurrentStep.deviceIndex]!;
-                    if (otherCore === core) core.stopFailing();
+                    const otherIndex = concurrentStep.deviceIndex;
+                    if (otherIndex === step.deviceIndex) core.stopFailing();
                     await runEditStep(concurrentStep);
                     concurrentStep = null;
-                    if (otherCore !== core) await runSync(otherCore, store);
+                    if (otherIndex !== step.deviceIndex) await syncDevice(otherIndex);
                 }
                 return store.push(records);
             },
         };
-        store.mode = step.mode;
+        cloud.setMode(step.mode);
         if (step.killAfterStatementCount !== null)
             core.failAfter(step.killAfterStatementCount, KILL_ERROR);
         try {
@@ -144,15 +147,14 @@ async function runScenario(
 
     for (const step of steps) await ('edit' in step ? runEditStep(step) : runSyncStep(step));
 
-    store.mode = 'online';
-    store.pageSize = 200;
-    let previousFeed: string;
+    cloud.setMode('online');
+    let previousContents: string;
     let roundCount = 0;
     do {
         assert((roundCount += 1) <= 5, 'the devices keep writing to the store');
-        previousFeed = JSON.stringify(store.listEntries());
-        for (const core of cores) await runSync(core, store);
-    } while (JSON.stringify(store.listEntries()) !== previousFeed);
+        previousContents = cloud.describeContents();
+        for (const index of cores.keys()) await syncDevice(index);
+    } while (cloud.describeContents() !== previousContents);
 
     const snapshot = await readLibrarySnapshot(cores[0]!);
     for (const core of cores) {
@@ -163,10 +165,16 @@ async function runScenario(
 }
 
 /** Rejects with the smallest failing scenario unless all `runCount` scenarios converge correctly. */
-export async function runSimulation(runCount: number, seed: number): Promise<void> {
+export async function runSimulation(
+    cloudName: CloudName,
+    runCount: number,
+    seed: number,
+): Promise<void> {
     const devices = await Promise.all(DEVICE_NAMES.map(createSimulatedDevice));
     await fc.assert(
-        fc.asyncProperty(scenarioArbitrary, (scenario) => runScenario(devices, scenario)),
+        fc.asyncProperty(scenarioArbitrary, (scenario) =>
+            runScenario(cloudName, devices, scenario),
+        ),
         { numRuns: runCount, seed, includeErrorInReport: true },
     );
 }

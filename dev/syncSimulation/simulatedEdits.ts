@@ -25,7 +25,7 @@ export interface History {
     readonly highlightEditors: Map<string, Set<Core>>;
     /** By highlight id, the devices that deleted it. */
     readonly highlightDeleters: Map<string, Set<Core>>;
-    /** By `fileHash`, the number of imports and of deletions. */
+    /** By `fileHash`, the imports and deletions in order. */
     readonly bookEvents: Map<string, ('import' | 'delete')[]>;
 }
 

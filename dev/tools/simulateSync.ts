@@ -1,9 +1,11 @@
-// Usage: tsx dev/tools/simulateSync.ts [RUN_COUNT] [SEED]
+// Usage: tsx dev/tools/simulateSync.ts cloudKit|drive RUN_COUNT SEED
+import { z } from 'zod';
 import { runSimulation } from '../syncSimulation/runSimulation';
 
-const runCount = Number(process.argv[2] ?? 10_000);
-const seed = Number(process.argv[3] ?? 1);
+const [cloudName, runCount, seed] = z
+    .tuple([z.enum(['cloudKit', 'drive']), z.coerce.number(), z.coerce.number()])
+    .parse(process.argv.slice(2));
 
-void runSimulation(runCount, seed).then(() =>
-    console.log(`${runCount} runs with seed ${seed} converged`),
+void runSimulation(cloudName, runCount, seed).then(() =>
+    console.log(`${runCount} runs on ${cloudName} with seed ${seed} converged`),
 );

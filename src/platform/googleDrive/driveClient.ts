@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SyncError, type SyncErrorReason } from '../sync';
+import { systemClock } from '../systemClock';
 
 export interface AccessTokenSource {
     /** Rejects with a `SyncError`. */
@@ -50,7 +51,10 @@ interface DriveRequest {
 export function createDriveClient(baseUrl: string, tokens: AccessTokenSource): DriveClient {
     async function sendRequest(path: string, token: string, request?: DriveRequest) {
         const abortController = new AbortController();
-        const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+        const cancelTimeout = systemClock.schedule(
+            () => abortController.abort(),
+            REQUEST_TIMEOUT_MS,
+        );
         try {
             const response = await fetch(baseUrl + path, {
                 method: request?.method,
@@ -65,7 +69,7 @@ export function createDriveClient(baseUrl: string, tokens: AccessTokenSource): D
         } catch (error) {
             throw new SyncError('unreachable', `request to ${path} failed: ${String(error)}`);
         } finally {
-            clearTimeout(timeout);
+            cancelTimeout();
         }
     }
 

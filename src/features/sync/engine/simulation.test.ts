@@ -1,5 +1,9 @@
 import { runSimulation } from '@dev/syncSimulation/runSimulation';
 
-test('three devices with faults and skewed clocks converge, lose no mark and revive no deletion', async () => {
-    await expect(runSimulation(200, 1)).resolves.toBeUndefined();
-}, 240_000);
+test.each(['cloudKit', 'drive'] as const)(
+    'on %s, three devices with faults and skewed clocks converge, lose no mark and revive no deletion',
+    async (cloudName) => {
+        await expect(runSimulation(cloudName, 100, 1)).resolves.toBeUndefined();
+    },
+    240_000,
+);

@@ -5,6 +5,8 @@ import type { Core } from '@/core/core';
 import { bookTagRepository } from '@/database/bookTagRepository';
 import { deleteHighlight, listHighlights, updateHighlight } from '@/database/highlightRepository';
 import { insertTag, updateTag } from '@/database/tagRepository';
+import { runMergeTransaction } from './mergeTransaction';
+import { runSync } from './runSync';
 
 async function addTag(core: Core, bookId: string, name: string): Promise<string> {
     const id = core.createId();
@@ -66,6 +68,23 @@ test('an edit on a slow clock beats the version that it replaced', async () => {
     await syncBoth();
 
     expect(await listHighlights(phone.libraryDatabase)).toMatchObject([{ note: 'Current' }]);
+});
+
+test('an edit made while its record is being pushed is pushed too', async () => {
+    const { phone, tablet, store, writeNote } = await createPairWithHighlight();
+    await writeNote(phone, 'In flight');
+    const push = store.push.bind(store);
+    store.push = async (records) => {
+        store.push = push;
+        await writeNote(phone, 'Current');
+        await runMergeTransaction(phone);
+        return push(records);
+    };
+
+    await runSync(phone, store);
+    await runSync(tablet, store);
+
+    expect(await listHighlights(tablet.libraryDatabase)).toMatchObject([{ note: 'Current' }]);
 });
 
 test('tags of the same name merge', async () => {
