@@ -8,3 +8,8 @@ declare module '*.png' {
     const moduleId: number;
     export default moduleId;
 }
+
+declare module '*.wav' {
+    const moduleId: number;
+    export default moduleId;
+}
