@@ -1,8 +1,31 @@
+// Lets Expo's config loader import the TypeScript plugins.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { SUPPORTED_MIME_TYPES } from './plugins/documentTypes';
+import { WIDGET_NAME } from './src/platform/device/widgetName';
 
 const APPLICATION_ID = 'app.inkleaf.reader';
+const APP_GROUP_ID = `group.${APPLICATION_ID}`;
 const PAPER_COLOR = '#F5F0E6';
+/** The reader paints highlights with the CSS Custom Highlight API, which needs iOS 17.2. */
+const IOS_DEPLOYMENT_TARGET = '17.2';
+const WIDGET_LABEL = 'Continue reading';
+const WIDGET_DESCRIPTION = 'Open your book where you left off.';
+
+/** Requested by the project template or by a library, for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+    'CHANGE_NETWORK_STATE',
+    'DOWNLOAD_WITHOUT_NOTIFICATION',
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+    'WRITE_SETTINGS',
+];
+
+/** For this type expo-sharing reads only an intent's text, never its file. "Open with" takes it. */
+const SHARED_MIME_TYPES = SUPPORTED_MIME_TYPES.filter((mimeType) => mimeType !== 'text/plain');
 
 const config: ExpoConfig = {
     name: 'Inkleaf',
@@ -13,7 +36,21 @@ const config: ExpoConfig = {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        appleTeamId: process.env.APPLE_TEAM_ID,
+        deploymentTarget: IOS_DEPLOYMENT_TARGET,
+        supportsTablet: true,
+        entitlements: {
+            'com.apple.security.application-groups': [APP_GROUP_ID],
+            'com.apple.developer.icloud-container-identifiers': [`iCloud.${APPLICATION_ID}`],
+            'com.apple.developer.icloud-services': ['CloudKit'],
+        },
+        infoPlist: {
+            NSLocalNetworkUsageDescription:
+                'Inkleaf receives books from your computer while Wi-Fi transfer is open.',
+        },
+    },
     android: {
         package: APPLICATION_ID,
         adaptiveIcon: {
@@ -21,10 +58,18 @@ const config: ExpoConfig = {
             monochromeImage: './assets/adaptive-icon.png',
             backgroundColor: PAPER_COLOR,
         },
+        blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     plugins: [
-        // The reader paints highlights with the CSS Custom Highlight API, which needs iOS 17.2.
-        ['expo-build-properties', { ios: { deploymentTarget: '17.2' } }],
+        './plugins/withBackupRules.ts',
+        './plugins/withOpenWith.ts',
+        './plugins/withPrivateWebView.ts',
+        './plugins/withoutPushEntitlement.ts',
+        [
+            'expo-build-properties',
+            // react-native-pdf ships the same C++ runtime as React Native.
+            { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } },
+        ],
         [
             'expo-splash-screen',
             {
@@ -34,6 +79,58 @@ const config: ExpoConfig = {
                 dark: { image: './assets/splash-dark.png', backgroundColor: '#0C0A09' },
             },
         ],
+        [
+            'expo-audio',
+            {
+                enableBackgroundPlayback: true,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            'expo-sharing',
+            {
+                android: {
+                    enabled: true,
+                    singleShareMimeTypes: SHARED_MIME_TYPES,
+                    multipleShareMimeTypes: SHARED_MIME_TYPES,
+                },
+            },
+        ],
+        [
+            'expo-widgets',
+            {
+                bundleIdentifier: `${APPLICATION_ID}.widget`,
+                groupIdentifier: APP_GROUP_ID,
+                widgets: [
+                    {
+                        name: WIDGET_NAME,
+                        displayName: WIDGET_LABEL,
+                        description: WIDGET_DESCRIPTION,
+                        ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+                    },
+                ],
+            },
+        ],
+        [
+            'react-native-android-widget',
+            {
+                widgets: [
+                    {
+                        name: WIDGET_NAME,
+                        label: WIDGET_LABEL,
+                        description: WIDGET_DESCRIPTION,
+                        minWidth: '250dp',
+                        minHeight: '100dp',
+                        targetCellWidth: 4,
+                        targetCellHeight: 2,
+                        resizeMode: 'horizontal|vertical',
+                    },
+                ],
+            },
+        ],
+        // Builds the share extension from targets/share.
+        '@bacons/apple-targets',
     ],
 };
 

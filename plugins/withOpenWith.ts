@@ -1,0 +1,42 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+import { SUPPORTED_MIME_TYPES, SUPPORTED_TYPES } from './documentTypes';
+
+const OPEN_WITH_INFO_PLIST = {
+    // False makes iOS deliver a copy, which the app may move.
+    LSSupportsOpeningDocumentsInPlace: false,
+    CFBundleDocumentTypes: SUPPORTED_TYPES.map(({ name, typeId }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: typeId === 'public.html' ? [typeId, 'public.xhtml'] : [typeId],
+    })),
+    UTImportedTypeDeclarations: SUPPORTED_TYPES.filter(({ isSystemType }) => !isSystemType).map(
+        ({ name, typeId, extensions, mimeTypes }) => ({
+            UTTypeIdentifier: typeId,
+            UTTypeDescription: name,
+            UTTypeConformsTo: ['public.data', 'public.content'],
+            UTTypeTagSpecification: {
+                'public.filename-extension': extensions,
+                'public.mime-type': [...mimeTypes],
+            },
+        }),
+    ),
+};
+
+const VIEW_INTENT_FILTER = {
+    action: 'VIEW',
+    category: ['DEFAULT'],
+    data: [{ scheme: 'content' }, ...SUPPORTED_MIME_TYPES.map((mimeType) => ({ mimeType }))],
+};
+
+/** Lists the app under "Open with" for every supported format. */
+const withOpenWith: ConfigPlugin = (config) => ({
+    ...config,
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...OPEN_WITH_INFO_PLIST } },
+    android: {
+        ...config.android,
+        intentFilters: [...(config.android?.intentFilters ?? []), VIEW_INTENT_FILTER],
+    },
+});
+
+export default withOpenWith;
