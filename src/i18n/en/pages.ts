@@ -6,6 +6,4 @@ export const pages = {
     passwordMessage: 'Inkleaf remembers the password until you close the app, and never saves it.',
     password: 'Password',
     enterPassword: 'Enter password',
-    showMenu: 'Show toolbar',
-    openLinkTitle: 'Open this link outside Inkleaf?',
 } as const;
