@@ -29,7 +29,7 @@ interface MarkCardProps {
 export function MarkCard({ mark, book, isBookShown = false, onPress }: MarkCardProps) {
     const { t } = useTranslation(['annotations', 'common']);
     const deleteMark = useDeleteMark();
-    const isSwipedRef = useRef(false);
+    const swipedMarkIdRef = useRef<string>(null);
     const note = isHighlight(mark) ? mark.note : null;
     const location = formatMarkLocation(mark, book);
     const labelParts = [
@@ -43,7 +43,7 @@ export function MarkCard({ mark, book, isBookShown = false, onPress }: MarkCardP
 
     function handlePress(): void {
         // A pointer that swiped the card is still over it when released.
-        if (isSwipedRef.current) return;
+        if (swipedMarkIdRef.current === mark.id) return;
         if (mark.isDetached) showToast(t('notFoundMessage'), { tone: 'info' });
         else onPress();
     }
@@ -53,7 +53,8 @@ export function MarkCard({ mark, book, isBookShown = false, onPress }: MarkCardP
             <SwipeToDelete
                 key={mark.id}
                 onDelete={() => deleteMark(mark)}
-                onSwipeStart={() => (isSwipedRef.current = true)}
+                onSwipeStart={() => (swipedMarkIdRef.current = mark.id)}
+                onSwipeCancel={() => (swipedMarkIdRef.current = null)}
             >
                 <Touchable
                     {...CARD_PROPS}
@@ -62,7 +63,6 @@ export function MarkCard({ mark, book, isBookShown = false, onPress }: MarkCardP
                     onAccessibilityAction={({ nativeEvent }) =>
                         nativeEvent.actionName === 'delete' && deleteMark(mark)
                     }
-                    onPressIn={() => (isSwipedRef.current = false)}
                     onPress={handlePress}
                     gap="ms"
                     padding="ms"

@@ -11,17 +11,25 @@ const ACTION_WIDTH = 104;
 interface SwipeToDeleteProps {
     onDelete(): void;
     onSwipeStart(): void;
+    /** The child has sprung back from a swipe that was too short. */
+    onSwipeCancel(): void;
     readonly children: ReactNode;
 }
 
 /** Calls `onDelete` when its child is swiped to the left. Key it by the item in a recycled list. */
-export function SwipeToDelete({ onDelete, onSwipeStart, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({
+    onDelete,
+    onSwipeStart,
+    onSwipeCancel,
+    children,
+}: SwipeToDeleteProps) {
     const { t } = useTranslation();
     return (
         <ReanimatedSwipeable
             rightThreshold={ACTION_WIDTH * 0.75}
             onSwipeableOpenStartDrag={onSwipeStart}
             onSwipeableOpen={onDelete}
+            onSwipeableClose={onSwipeCancel}
             renderRightActions={() => (
                 <Box aria-hidden width={ACTION_WIDTH} paddingLeft="s">
                     <Box

@@ -42,20 +42,21 @@ export function Reader({ book, content, appearance, onAppearanceChange, onError 
         request.searchQuery !== undefined && !request.target ? 'search' : null,
     );
     const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+    const viewKind = getViewKind(book, appearance);
     const navigation = useReaderNavigation({
         book,
         content,
+        viewKind,
         isScrolling: appearance.layout === 'scroll',
         openingTarget: request.target,
         viewRef,
     });
     const { location, locator, jumpTo } = navigation;
     const marks = useBookMarks(book.id, content, location);
-    const search = useBookSearch(content, request, (match) => jumpTo(match.start, 'search'));
-    const listening = useReaderListening(book, location);
+    const search = useBookSearch(content, request, navigation);
+    const listening = useReaderListening(book, navigation);
     const pagePopup = usePagePopup(content, (target) => jumpTo(target, 'link'));
     const insets = useReaderInsets(listening.isActive);
-    const viewKind = getViewKind(book, appearance);
     const isChapterPending =
         viewKind === 'text' &&
         !content.isComplete &&

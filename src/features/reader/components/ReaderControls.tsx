@@ -5,6 +5,7 @@ import type { Book } from '@/domain/book';
 import { findChapterLabel } from '@/domain/chapterLabel';
 import type { BookContent } from '@/domain/content';
 import { isImageFormat } from '@/domain/formats';
+import { isLocatorInRange } from '@/domain/locator';
 import { ListenBar } from '@/features/speech/components/ListenBar';
 import type { BookViewHandle } from '../bookView';
 import type { BookMarks } from '../hooks/useBookMarks';
@@ -51,7 +52,11 @@ export function ReaderControls(props: ReaderControlsProps) {
         marks.highlights.length === 0 && (marks.bookmarks.length > 0 || !hasText(book));
     const topOffset = { top: insets.top + (areBarsVisible ? PAGE_BAND_HEIGHT + 4 : 0) };
     const bottomOffset = { bottom: insets.bottom };
-    const isTopPillVisible = !listening.isFollowing || jumpOrigin !== null;
+    const canReturn =
+        jumpOrigin !== null &&
+        location !== null &&
+        !isLocatorInRange(jumpOrigin.locator, location.visibleRange);
+    const hasTopPill = !listening.isFollowing || canReturn || location?.isAtEnd === true;
 
     function renderFooter() {
         if (search.currentMatch) {
@@ -81,14 +86,13 @@ export function ReaderControls(props: ReaderControlsProps) {
                 />
             );
         }
-        return jumpOrigin ? (
+        return canReturn ? (
             <ReturnButtons navigation={navigation} />
         ) : (
             <EndOfBookButton book={book} />
         );
     }
 
-    const hasTopPill = isTopPillVisible || location?.isAtEnd === true;
     return (
         <>
             {areBarsVisible ? (

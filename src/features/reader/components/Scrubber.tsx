@@ -62,7 +62,13 @@ export function Scrubber({ source, location, isRtl, onJump }: ScrubberProps) {
                 minimumValue={0}
                 maximumValue={100}
                 step={0.1}
-                onValueChange={setDraggedPct}
+                onSlidingStart={setDraggedPct}
+                // A screen reader changes the value without a drag.
+                onValueChange={(progressPct) =>
+                    draggedPct === null
+                        ? onJump(findBookLocator(source, progressPct))
+                        : setDraggedPct(progressPct)
+                }
                 onSlidingComplete={(progressPct) => {
                     setDraggedPct(null);
                     onJump(findBookLocator(source, progressPct));

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { Book } from '@/domain/book';
 import { isLocatorInRange } from '@/domain/locator';
 import { useListening, type Listening } from '@/features/speech/hooks/useListening';
-import type { ReaderLocation } from '../bookView';
+import type { ReaderNavigation } from './useReaderNavigation';
 
 export interface ReaderListening extends Listening {
     /** False while the user looks at another page. `spokenRange` is then null. */
@@ -12,12 +12,21 @@ export interface ReaderListening extends Listening {
 }
 
 /** Speech that the page follows until the user turns away, and again once it reaches their page. */
-export function useReaderListening(book: Book, location: ReaderLocation | null): ReaderListening {
+export function useReaderListening(
+    book: Book,
+    { location, recordActivity }: ReaderNavigation,
+): ReaderListening {
     const { isActive, spokenRange, start } = useListening(book);
     const [isFollowing, setIsFollowing] = useState(true);
     const isOnPage =
         spokenRange && location && isLocatorInRange(spokenRange.start, location.visibleRange);
     if (!isFollowing && (!isActive || isOnPage)) setIsFollowing(true);
+
+    const recordSentence = useEffectEvent(recordActivity);
+    useEffect(() => {
+        if (spokenRange) recordSentence();
+    }, [spokenRange]);
+
     return {
         isActive,
         isFollowing,

@@ -4,7 +4,6 @@ import type { Book } from '@/domain/book';
 import type { BookContent } from '@/domain/content';
 import { compareLocators, START_LOCATOR, type Locator } from '@/domain/locator';
 import { useReadingSession } from '@/features/stats/hooks/useReadingSession';
-import type { ReaderTarget } from '../readerTarget';
 import { calculateBookProgressPct } from '../bookProgress';
 import type { BookViewHandle, ReaderLocation } from '../bookView';
 import {
@@ -17,13 +16,16 @@ import {
     type JumpOrigin,
     type JumpSource,
 } from '../jumpHistory';
+import type { ViewKind } from '../viewKind';
 import { usePositionWriter } from './usePositionWriter';
+import type { RouteRequest } from './useRouteRequest';
 
 interface ReaderNavigationOptions {
     readonly book: Book;
     readonly content: BookContent;
+    readonly viewKind: ViewKind;
     readonly isScrolling: boolean;
-    readonly openingTarget: ReaderTarget | undefined;
+    readonly openingTarget: RouteRequest['target'];
     readonly viewRef: RefObject<BookViewHandle | null>;
 }
 
@@ -36,9 +38,11 @@ export interface ReaderNavigation {
     jumpTo(locator: Locator, source: JumpSource): void;
     returnFromJump(): void;
     clearJumpHistory(): void;
+    /** Keeps the reading session from going idle. */
+    recordActivity(): void;
 }
 
-function createOpeningHistory({ locator }: Book, target: ReaderTarget | undefined): JumpHistory {
+function createOpeningHistory({ locator }: Book, target: RouteRequest['target']): JumpHistory {
     if (!target) return EMPTY_JUMP_HISTORY;
     return pushJump(EMPTY_JUMP_HISTORY, {
         source: target.kind === 'searchMatch' ? 'search' : 'mark',
@@ -94,13 +98,13 @@ export function useReaderNavigation(options: ReaderNavigationOptions): ReaderNav
 
     function handleLocationChange(next: ReaderLocation): void {
         // The Text view of a PDF numbers its screens, but the user knows the book by its pages.
-        const isPdf = book.format === 'pdf';
+        const isPdfText = book.format === 'pdf' && options.viewKind === 'text';
         const pdfPages = {
             pageNumber: next.locator.chapterIndex + 1,
             pageCount: content.chapterCount,
             pagesLeftInChapter: null,
         };
-        setLocation(isPdf ? { ...next, ...pdfPages } : next);
+        setLocation(isPdfText ? { ...next, ...pdfPages } : next);
         if (next.cause === 'turn') return handleTurn(next);
         if (next.cause === 'jump') handleJump(next);
         const countedPage = countedPageRef.current;
@@ -126,6 +130,7 @@ export function useReaderNavigation(options: ReaderNavigationOptions): ReaderNav
             history.setState(popJump);
             viewRef.current?.goTo(jumpOrigin.locator);
         },
+        recordActivity: session.recordActivity,
         clearJumpHistory: () => history.setState(EMPTY_JUMP_HISTORY),
     };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { BookContent } from '@/domain/content';
 import { compareLocators, type LocatorRange } from '@/domain/locator';
 import { useRuntime } from '@/runtime/RuntimeContext';
+import type { ReaderNavigation } from '../hooks/useReaderNavigation';
 import type { RouteRequest } from '../hooks/useRouteRequest';
 import { isSearchableQuery, MAX_QUERY_LENGTH, searchBook, type BookMatch } from './searchBook';
 
@@ -28,13 +29,15 @@ export interface BookSearch {
 export function useBookSearch(
     { contentId, isComplete }: BookContent,
     { searchQuery = '', target }: RouteRequest,
-    onShowMatch: (range: LocatorRange) => void,
+    { jumpOrigin, jumpTo }: ReaderNavigation,
 ): BookSearch {
     const { core } = useRuntime();
     const [query, setQuery] = useState(searchQuery);
-    const [currentMatch, setCurrentMatch] = useState(
+    const [shownMatch, setShownMatch] = useState(
         target?.kind === 'searchMatch' ? target.range : null,
     );
+    // Going back, jumping elsewhere or reading on leaves the search.
+    const currentMatch = jumpOrigin?.source === 'search' ? shownMatch : null;
     const isEnabled = isSearchableQuery(query);
     const { data, error, refetch } = useQuery({
         queryKey: ['bookSearch', contentId, isComplete, query.trim()],
@@ -53,8 +56,8 @@ export function useBookSearch(
             : -1;
 
     function showMatch(range: LocatorRange): void {
-        setCurrentMatch(range);
-        onShowMatch(range);
+        setShownMatch(range);
+        jumpTo(range.start, 'search');
     }
 
     return {
@@ -70,6 +73,6 @@ export function useBookSearch(
             const match = matches?.at((currentIndex + step) % matches.length);
             if (match) showMatch(match.range);
         },
-        clearMatch: () => setCurrentMatch(null),
+        clearMatch: () => setShownMatch(null),
     };
 }

@@ -132,11 +132,13 @@ export function SelectionMenu({
                         {renderAction(Search, t('selection.search'), async () =>
                             onSearch((await readSelectedText()).replaceAll('\n', ' ')),
                         )}
-                        {renderAction(
-                            Headphones,
-                            t(highlight ? 'listen' : 'selection.listen'),
-                            async () => onListen(range.start),
-                        )}
+                        <LabelledIconButton
+                            icon={Headphones}
+                            iconSize={19}
+                            label={t('selection.listen')}
+                            flex={2}
+                            onPress={() => run(async () => onListen(range.start))}
+                        />
                     </Box>
                 ) : (
                     <Box flexDirection="row" alignItems="center" height={MENU_ROW_HEIGHT}>
