@@ -146,6 +146,13 @@ test.each([
     },
 );
 
+test('no backup is made of data that a restore would refuse', async () => {
+    const { source } = await createSource();
+    await source.libraryDatabase.run(`UPDATE highlights SET startLocator = 'invalid'`);
+
+    await expect(createBackupText(source)).rejects.toThrow('does not satisfy its schema');
+});
+
 test('a file over the size limit is refused', () => {
     expect(() => checkBackupSize(2 ** 30)).toThrow(
         expect.objectContaining({ code: 'formatLimitExceeded' }),

@@ -1,9 +1,9 @@
 import type { Core } from '@/core/core';
 import { listSessionRows, listStatisticsBookRows } from '@/database/backupRepository';
 import type { SqlExecutor } from '@/database/database';
-import { selectRecords } from '@/database/sync/recordRepository';
+import { selectRecords, type StoredRecord } from '@/database/sync/recordRepository';
 import { isDeletedWithBook } from '@/domain/sync/conflicts';
-import type { LibraryRecord } from '@/domain/sync/libraryRecord';
+import { parseRecord, type LibraryRecord } from '@/domain/sync/libraryRecord';
 import { runMergeTransaction } from '@/features/sync/engine/mergeTransaction';
 import {
     BACKUP_BATCH_SIZE,
@@ -35,8 +35,15 @@ function isTombstone(record: LibraryRecord): boolean {
     return record.kind === 'book' ? isDeletedWithBook(record, record) : record.data === null;
 }
 
-async function appendLibrary(executor: SqlExecutor, appendLines: AppendLines): Promise<void> {
+/** Throws for a record that a restore would refuse, so that no unusable backup is handed out. */
+function toRecordLines({ id, record, payload }: StoredRecord): string[] {
     // Without tombstones, restoring a backup deletes nothing.
+    if (isTombstone(record)) return [];
+    if (!parseRecord(payload)) throw new Error(`record ${id} does not satisfy its schema`);
+    return [payload];
+}
+
+async function appendLibrary(executor: SqlExecutor, appendLines: AppendLines): Promise<void> {
     await appendRows(
         appendLines,
         (afterId) =>
@@ -45,7 +52,7 @@ async function appendLibrary(executor: SqlExecutor, appendLines: AppendLines): P
                 `WHERE id > ? AND pendingAction IS NOT 'delete' ORDER BY id LIMIT ?`,
                 [afterId, BACKUP_BATCH_SIZE],
             ),
-        ({ record, payload }) => (isTombstone(record) ? [] : [payload]),
+        toRecordLines,
     );
     await appendRows(
         appendLines,

@@ -26,7 +26,7 @@ export const sync = {
         dataDeleted:
             'Inkleaf’s data was removed from your {{provider}}. Everything is still on this device. Turn sync on to upload it again.',
         syncing: 'You can keep reading while this finishes.',
-        idle: 'Everything on this device is in your {{provider}}.',
+        idle: 'Your progress, notes and collections are saved in your {{provider}}.',
         waiting: 'Your latest changes will upload in a moment.',
         offline: 'Your changes are saved here, and will sync when you’re back online.',
         retrying:
@@ -55,7 +55,7 @@ export const sync = {
         marks: 'Highlights, notes and bookmarks',
         library: 'Book details, collections, tags and queue',
         settings: 'Reading settings',
-        footer: 'Book files never leave this device. On another device a book shows “Import file to read” until you add its file there. Inkleaf has no server and can’t see your data.',
+        footer: 'Book files are never uploaded. On another device a book shows “Import file to read” until you add its file there. Inkleaf has no server and can’t see your data.',
     },
     accountChange: {
         title: 'Sync with a different account?',
