@@ -2,7 +2,14 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+// In order of preference. The headless shell opens a page in a third of the time.
+const EXECUTABLE_NAMES = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+    'chrome.exe',
+];
 const MACOS_EXECUTABLES = [
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -10,8 +17,8 @@ const MACOS_EXECUTABLES = [
 
 function findChromium(): string {
     const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
-    const candidates = directories.flatMap((directory) =>
-        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+        directories.map((directory) => path.join(directory, name)),
     );
     const executablePath =
         process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_EXECUTABLES].find(existsSync);

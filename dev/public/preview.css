@@ -15,6 +15,9 @@ body {
 }
 #root {
     display: flex;
+    /* Unlike `hidden`, this cannot be scrolled by focusing something that is animating in. */
+    overflow: clip;
+    contain: paint;
 }
 /* A phone draws no permanent scroll bars, and selects no interface text on a drag. */
 * {
