@@ -19,6 +19,9 @@ import { getLiveBook } from './storeBook';
 import { sweepStorage } from './sweepStorage';
 import { createTaskTracker } from './taskTracker';
 
+/** The sweep reads every book, so it waits until the first screen has loaded. */
+const SWEEP_DELAY_MS = 2000;
+
 type StagedFileHandler = (context: ImportContext, file: StagedFile) => Promise<ImportOutcome>;
 
 export function createImporter(core: Core, converter: Converter): Importer {
@@ -30,7 +33,7 @@ export function createImporter(core: Core, converter: Converter): Importer {
     const archiveImporter = createArchiveImporter({ ...shared, store, tracker, importRequest });
     const enqueueStaging = createSerialQueue();
     const newContentIds = new Set<string>();
-    let sweep = Promise.resolve();
+    let runSweep = (): Promise<void> => Promise.resolve();
 
     conversionQueue.subscribe(tracker.handleConversionEvent);
 
@@ -120,9 +123,12 @@ export function createImporter(core: Core, converter: Converter): Importer {
                 files.listDirectory(STORAGE_DIRECTORIES.temporary),
                 failInterruptedImports(libraryDatabase).catch(console.warn),
             ]);
-            sweep = sweepStorage(core, { temporaryNames, newContentIds })
-                .catch(console.warn)
-                .then(conversionQueue.resume);
+            let sweep: Promise<void> | undefined;
+            runSweep = () =>
+                (sweep ??= sweepStorage(core, { temporaryNames, newContentIds })
+                    .catch(console.warn)
+                    .then(conversionQueue.resume));
+            core.clock.schedule(() => void runSweep(), SWEEP_DELAY_MS);
         },
         importFile: (request) =>
             tracker.runTask(
@@ -141,7 +147,7 @@ export function createImporter(core: Core, converter: Converter): Importer {
         getState: store.getState,
         subscribe: store.subscribe,
         async waitUntilIdle() {
-            await sweep;
+            await runSweep();
             await conversionQueue.waitUntilIdle();
         },
     };

@@ -103,6 +103,6 @@ export interface Importer {
     /** Returns the same object until the next change. */
     getState(): ImportState;
     subscribe(listener: () => void): Unsubscribe;
-    /** Resolves when the launch sweep has ended and no conversion is left to run. */
+    /** Runs the launch sweep if it has yet to run, and resolves when no conversion is left. */
     waitUntilIdle(): Promise<void>;
 }
