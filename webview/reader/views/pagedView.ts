@@ -160,11 +160,13 @@ export class PagedView implements View {
             let flowPageOffset = 0;
             if (section.index < firstIndex) flowPageOffset = -pagination.countPages(end);
             if (section.index > lastIndex)
-                flowPageOffset = flowEnd ? pagination.countPages(flowEnd) : NaN;
+                flowPageOffset = flowEnd ? pagination.countPages(flowEnd) : Infinity;
             const pageOffset = flowPageOffset - this.page.pageIndex;
             const distance =
                 (pageOffset * geometry.columnsPerPage + firstColumn) * geometry.columnPitch;
-            const isShown = this.isAdjacent(section.index) && !Number.isNaN(distance);
+            // Books hide headings far to the left, where a distant section would put them on screen.
+            const isNear = distance <= 2 * geometry.columnsPerPage * geometry.columnPitch;
+            const isShown = isNear && this.isAdjacent(section.index);
             const x = geometry.isRtl ? -distance : distance;
             const translation = geometry.isVertical ? `0, ${distance}px` : `${x}px, 0`;
             // The stylesheet keeps a section without a transform off screen.

@@ -45,6 +45,7 @@ export class ScrollView implements View {
             if (!section) {
                 await this.layout.guard(this.layout.segments.load(index));
                 for (const { element } of this.sections.splice(0)) element.remove();
+                this.ownScrollPosition = this.getScrollPosition();
                 section = await this.addSection(index, 'end');
             }
             const isChapterStart = locator.offset === 0;
