@@ -129,6 +129,7 @@ export function createImporter(core: Core, converter: Converter): Importer {
                     .catch(console.warn)
                     .then(conversionQueue.resume));
             core.clock.schedule(() => void runSweep(), SWEEP_DELAY_MS);
+            conversionQueue.resume();
         },
         importFile: (request) =>
             tracker.runTask(
