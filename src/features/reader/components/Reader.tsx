@@ -11,7 +11,7 @@ import { RemotePositionPrompt } from '@/features/sync/components/RemotePositionP
 import { AppearanceSheet } from '../appearance/AppearanceSheet';
 import type { ReaderLocation } from '../bookView';
 import { ContentsDrawer } from '../contents/ContentsDrawer';
-import { useBookMarks } from '../hooks/useBookMarks';
+import { useReaderMarks } from '../hooks/useReaderMarks';
 import { useReaderInsets } from '../hooks/useReaderInsets';
 import { useReaderListening } from '../hooks/useReaderListening';
 import { useReaderNavigation } from '../hooks/useReaderNavigation';
@@ -52,7 +52,7 @@ export function Reader({ book, content, appearance, onAppearanceChange, onError 
         viewRef,
     });
     const { location, locator, jumpTo } = navigation;
-    const marks = useBookMarks(book.id, content, location);
+    const marks = useReaderMarks(book.id, content, location);
     const search = useBookSearch(content, request, navigation);
     const listening = useReaderListening(book, navigation);
     const pagePopup = usePagePopup(content, (target) => jumpTo(target, 'link'));

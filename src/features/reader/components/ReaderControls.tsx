@@ -8,7 +8,7 @@ import { isImageFormat } from '@/domain/formats';
 import { isLocatorInRange } from '@/domain/locator';
 import { ListenBar } from '@/features/speech/components/ListenBar';
 import type { BookViewHandle } from '../bookView';
-import type { BookMarks } from '../hooks/useBookMarks';
+import type { ReaderMarks } from '../hooks/useReaderMarks';
 import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
 import type { ReaderListening } from '../hooks/useReaderListening';
 import type { ReaderNavigation } from '../hooks/useReaderNavigation';
@@ -32,7 +32,7 @@ interface ReaderControlsProps {
     readonly isRtl: boolean;
     readonly areBarsVisible: boolean;
     readonly navigation: ReaderNavigation;
-    readonly marks: BookMarks;
+    readonly marks: ReaderMarks;
     readonly search: BookSearch;
     readonly listening: ReaderListening;
     onShowBars(): void;

@@ -15,7 +15,7 @@ import { ExportMarksButton } from '@/features/annotations/components/ExportMarks
 import { useExportMarks } from '@/features/annotations/hooks/useExportMarks';
 import { getMarkRange, isHighlight } from '@/features/annotations/marks';
 import { useAppTheme } from '@/theme/theme';
-import type { BookMarks } from '../hooks/useBookMarks';
+import type { ReaderMarks } from '../hooks/useReaderMarks';
 import type { JumpSource } from '../jumpHistory';
 import { hasText } from '../viewKind';
 import { ChapterList } from './ChapterList';
@@ -33,7 +33,7 @@ interface ContentsDrawerProps {
     readonly book: Book;
     readonly content: BookContent;
     readonly locator: Locator;
-    readonly marks: BookMarks;
+    readonly marks: ReaderMarks;
     onTabChange(tab: ContentsTab): void;
     onJump(locator: Locator, source: JumpSource): void;
     onClose(): void;

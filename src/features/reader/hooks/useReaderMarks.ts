@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { PaintedHighlight, ReaderLocation } from '../bookView';
 
-export interface BookMarks {
+export interface ReaderMarks {
     readonly bookmarks: readonly Bookmark[];
     readonly pageBookmarks: readonly Bookmark[];
     readonly highlights: readonly Highlight[];
@@ -19,11 +19,11 @@ export interface BookMarks {
 
 const NO_MARKS: readonly never[] = [];
 
-export function useBookMarks(
+export function useReaderMarks(
     bookId: string,
     content: BookContent,
     location: ReaderLocation | null,
-): BookMarks {
+): ReaderMarks {
     const { core, services } = useRuntime();
     const { data: bookmarks = NO_MARKS } = useDatabaseQuery({
         key: ['readerBookmarks', bookId],
