@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import type { ArchiveFormat } from '@/domain/formats';
-import { concatenateBytes, releaseBytes, type Bytes } from '../files/loadBytes';
+import { concatenateBytes, type Bytes } from '../files/loadBytes';
 import { writeFile } from '../files/writeFile';
 import type { SourceArchive, SourceArchiveEntry } from '../sourceBook';
 import { assertEntryFitsMemory, assertWithinArchiveLimits } from './archiveLimits';
@@ -85,7 +85,6 @@ export function createArchive(
                 if (entryPath === path) await writeFile(outputPath, bytes, append);
             append = !isLast;
             onProgress?.(bytes.length > 0 ? bytes.length / getEntrySize(path) : 1);
-            releaseBytes(bytes);
         }
     }
 

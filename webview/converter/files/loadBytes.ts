@@ -27,8 +27,3 @@ export function concatenateBytes(chunks: readonly Bytes[]): Bytes {
     }
     return bytes;
 }
-
-/** Frees the buffer behind `bytes` now, where the engine can, not at the next garbage collection. */
-export function releaseBytes(bytes: Bytes): void {
-    bytes.buffer.transfer?.(0);
-}

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import { releaseBytes, type Bytes } from '../../files/loadBytes';
+import type { Bytes } from '../../files/loadBytes';
 import type { SourceArchiveEntry } from '../../sourceBook';
 
 /** Cuts `output`, which is the content of `entries` end to end, at each entry's declared size. */
@@ -23,7 +23,6 @@ export async function* splitOutput<Entry extends SourceArchiveEntry>(
             if (entryOffset === 0) pendingEntries.pop();
             yield { entry, bytes, isLast: entryOffset === 0 };
         }
-        releaseBytes(chunk);
     }
     if (pendingEntries.length > 0)
         throw new AppError('fileDamaged', `${pendingEntries.length} entries are incomplete`);

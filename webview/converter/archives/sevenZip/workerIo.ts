@@ -1,8 +1,9 @@
 import { PART_SIZE } from '@webview/protocol/converterLimits';
-import { releaseBytes, type Bytes } from '../../files/loadBytes';
+import type { Bytes } from '../../files/loadBytes';
 import { getCheckpointSuffix, getPartSuffix, type WorkerEvent, type WorkerSetup } from './messages';
 
-const POLL_INTERVAL_MS = 5;
+const MIN_POLL_DELAY_MS = 10;
+const MAX_POLL_DELAY_MS = 320;
 const CACHED_PART_COUNT = 2;
 const MAX_HEADER_READ_SIZE = 1024;
 const MAX_CACHED_HEADER_COUNT = 20_000;
@@ -13,8 +14,10 @@ export function postEvent(event: WorkerEvent): void {
     postMessage(event, { transfer: event.type === 'output' ? [event.bytes.buffer] : [] });
 }
 
+// One object serves every poll, since a blocked worker is slow to collect finished ones.
+const request = new XMLHttpRequest();
+
 function loadIfPresent(uri: string): Bytes | null {
-    const request = new XMLHttpRequest();
     request.open('GET', uri, false);
     request.responseType = 'arraybuffer';
     try {
@@ -32,10 +35,10 @@ function loadIfPresent(uri: string): Bytes | null {
  * app fails, by terminating the worker.
  */
 function waitForFile(uri: string): Bytes {
-    for (;;) {
+    for (let delayMs = MIN_POLL_DELAY_MS; ; delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS)) {
         const bytes = loadIfPresent(uri);
         if (bytes) return bytes;
-        const retryAt = performance.now() + POLL_INTERVAL_MS;
+        const retryAt = performance.now() + delayMs;
         while (performance.now() < retryAt);
     }
 }
@@ -56,11 +59,8 @@ export function createInputReader({
         if (!part) {
             postEvent({ type: 'partRequest', partIndex });
             part = waitForFile(uriPrefix + getPartSuffix(partIndex));
-            const [oldest] = parts;
-            if (oldest && parts.size === CACHED_PART_COUNT) {
-                parts.delete(oldest[0]);
-                releaseBytes(oldest[1]);
-            }
+            const [oldestIndex = 0] = parts.keys();
+            if (parts.size === CACHED_PART_COUNT) parts.delete(oldestIndex);
             parts.set(partIndex, part);
         }
         return part;
