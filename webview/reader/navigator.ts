@@ -95,7 +95,6 @@ export class Navigator {
     private finishMove(cause: PageLocation['cause'], position: ViewPosition): void {
         markBusy();
         this.report(cause, position);
-        this.events.onMove();
     }
 
     private report(cause: PageLocation['cause'], position: ViewPosition): void {
@@ -107,6 +106,7 @@ export class Navigator {
             type: 'location',
             location: { cause, locator: this.locator, visibleRange, isAtEnd, ...pageNumbers },
         });
+        this.events.onMove();
         runTask(this.view.prefetch());
         runTask(this.countPages());
     }

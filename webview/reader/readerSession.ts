@@ -29,7 +29,7 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
     const stage = document.querySelector<HTMLElement>('ink-stage')!;
     const segments = new SegmentStore();
     const styles = new BookStyles(book.presentation);
-    const painter = new MarkPainter(() => navigator.view.listSections());
+    const painter = new MarkPainter(() => navigator);
     const selection = new SelectionTracker(() => navigator);
     const measurementsByLayout = new Map(
         book.pageCounts.map(({ layoutKey, measurements }) => [layoutKey, measurements]),
@@ -53,7 +53,10 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         const layout = new BookLayout(segments, styles, settings, geometry, cached);
         const created = new Navigator(layout, locator, {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
-            onMove: () => selection.report(),
+            onMove() {
+                painter.registerNearbyHighlights();
+                selection.report();
+            },
             onMeasure() {
                 const measurements = layout.pagination.serialize();
                 measurementsByLayout.set(layoutKey, measurements);

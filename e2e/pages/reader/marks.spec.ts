@@ -113,3 +113,18 @@ test('the page follows the spoken sentence into another chapter', async ({
     expect(await readPaintedTexts(page, 'spoken')).toEqual(['c1s1p7']);
     expect(reader.locations.filter(({ cause }) => cause !== 'layout')).toEqual([]);
 });
+
+test('a highlight many pages on is painted when its page is shown', async ({
+    page,
+    openReader,
+}) => {
+    const book = createProseBook([1], 40);
+    const range = findTextRange(book, 0, 'c0s0p35');
+    const reader = await openReader(book, {
+        highlights: [{ id: 'a', range, color: 'pink', hasNote: false }],
+    });
+
+    await reader.goTo(range.start);
+
+    expect(await readPaintedTexts(page, 'pink')).toEqual(['c0s0p35']);
+});

@@ -2,6 +2,8 @@ import type { LocatorRange } from '@/domain/locator';
 import { HIGHLIGHT_COLORS } from '@/domain/marks';
 import type { PageHighlight } from '../../protocol/readerProtocol';
 import type { Section } from '../book/section';
+import { estimatePageLength } from '../layout/pageGeometry';
+import type { Navigator } from '../navigator';
 
 type TransientName = 'spoken' | 'match';
 
@@ -28,7 +30,7 @@ export class MarkPainter {
     private readonly transientRanges = new Map<TransientName, LocatorRange | null>();
     private highlights: readonly PageHighlight[] = [];
 
-    constructor(private readonly listSections: () => Section[]) {}
+    constructor(private readonly getNavigator: () => Navigator) {}
 
     setHighlights(highlights: readonly PageHighlight[]): void {
         this.highlights = highlights;
@@ -40,7 +42,7 @@ export class MarkPainter {
         this.transientRanges.set(name, locatorRange);
         const layer = this.layers.get(name)!;
         layer.clear();
-        for (const section of this.listSections()) {
+        for (const section of this.getNavigator().view.listSections()) {
             const range = locatorRange && section.createRange(locatorRange);
             if (range) layer.add(range);
         }
@@ -48,7 +50,7 @@ export class MarkPainter {
 
     /** Paints the sections that are new or changed, and releases those that are gone. */
     paintSections(changedSection?: Section): void {
-        const sections = this.listSections();
+        const sections = this.getNavigator().view.listSections();
         for (const section of this.paintedSections.keys()) {
             if (section === changedSection || !sections.includes(section)) this.erase(section);
         }
@@ -56,6 +58,31 @@ export class MarkPainter {
             if (!this.paintedSections.has(section)) this.paint(section);
         }
         for (const [name, range] of this.transientRanges) this.setTransientRange(name, range);
+        this.registerNearbyHighlights();
+    }
+
+    /**
+     * Hands the browser only the highlights within a page of the screen, because each turn makes it
+     * repaint all that it has. Scrolling repaints none, so the scroll layout registers them all.
+     */
+    registerNearbyHighlights(): void {
+        const { position, layout } = this.getNavigator();
+        if (!position) return;
+        const { settings, geometry } = layout;
+        const reach =
+            settings.layout === 'paged' ? estimatePageLength(settings, geometry) : Infinity;
+        for (const [section, paintedRanges] of this.paintedSections) {
+            const startOffset = section.toOffset(position.visibleRange.start) - reach;
+            const endOffset = section.toOffset(position.visibleRange.end) + reach;
+            for (const { highlight, range } of paintedRanges) {
+                const isNearby =
+                    section.toOffset(highlight.range.end) > startOffset &&
+                    section.toOffset(highlight.range.start) < endOffset;
+                const layer = this.layers.get(highlight.color)!;
+                if (isNearby && !layer.has(range)) layer.add(range);
+                if (!isNearby && layer.has(range)) layer.delete(range);
+            }
+        }
     }
 
     /** Returns the shortest highlight at a point, so that one inside another can be reached. */
@@ -85,7 +112,6 @@ export class MarkPainter {
         section.noteLayer.replaceChildren(
             ...endingNotes.flatMap(({ range }) => createNoteIndicator(section, range) ?? []),
         );
-        for (const { highlight, range } of painted) this.layers.get(highlight.color)!.add(range);
         this.paintedSections.set(section, painted);
     }
 
