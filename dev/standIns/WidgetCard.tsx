@@ -11,12 +11,11 @@ interface WidgetCardProps {
 
 /** The home-screen widget as the device panel draws it. */
 export function WidgetCard({ snapshot, coverUri, onPress }: WidgetCardProps) {
-    const { url, title, subtitle, progress, plainCover } = snapshot;
+    const { title, subtitle, progress, plainCover } = snapshot;
     const { colors } = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     const captionStyle = { color: colors.secondary, fontSize: 12, fontWeight: 400 };
     return (
         <button
-            value={url}
             onClick={onPress}
             style={{
                 display: 'flex',

@@ -5,7 +5,8 @@ import type { WidgetSnapshot } from '@/platform/widget';
 import { chooseClothColor } from '@/theme/clothColor';
 import { createBookLink, LIBRARY_LINK } from './bookLinks';
 
-const BLANK_COVER = { color: chooseClothColor(''), initial: '' };
+/** A printer's leaf ornament stands in for the initial. */
+const BLANK_COVER = { color: chooseClothColor(''), initial: '❦' };
 
 export function createWidgetSnapshot(book: Book | null, isTitleHidden: boolean): WidgetSnapshot {
     const emptySnapshot: WidgetSnapshot = {
@@ -35,7 +36,7 @@ export function createWidgetSnapshot(book: Book | null, isTitleHidden: boolean):
         coverPath: book.coverPath,
         plainCover: {
             color: chooseClothColor(book.title),
-            initial: /[\p{L}\p{N}]/u.exec(book.title)?.[0].toUpperCase() ?? '',
+            initial: /[\p{L}\p{N}]/u.exec(book.title)?.[0].toUpperCase() ?? BLANK_COVER.initial,
         },
     };
 }

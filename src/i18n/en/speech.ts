@@ -6,7 +6,12 @@ export const speech = {
     previousSentence: 'Previous sentence',
     nextSentence: 'Next sentence',
     hiddenTitle: 'Inkleaf',
-    speed: { title: 'Speed', button: 'Speed, {{speed}}', value: '{{speed}}×' },
+    speed: {
+        title: 'Speed',
+        presets: 'Common speeds',
+        button: 'Speed, {{speed}}',
+        value: '{{speed}}×',
+    },
     voice: {
         title: 'Voice',
         numbered: 'Voice {{number}}',

@@ -64,18 +64,14 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
     ) : (
         <ZStack modifiers={coverModifiers}>
             <Rectangle modifiers={[foregroundStyle(props.coverColor || '#3F5A52')]} />
-            {props.coverInitial ? (
-                <Text
-                    modifiers={[
-                        font({ size: coverWidth * 0.46, weight: 'semibold', design: 'serif' }),
-                        foregroundStyle('#F7F0E1'),
-                    ]}
-                >
-                    {props.coverInitial}
-                </Text>
-            ) : (
-                <Image systemName="leaf" size={coverWidth * 0.4} color="#F7F0E1" />
-            )}
+            <Text
+                modifiers={[
+                    font({ size: coverWidth * 0.46, weight: 'semibold', design: 'serif' }),
+                    foregroundStyle('#F7F0E1'),
+                ]}
+            >
+                {props.coverInitial || '❦'}
+            </Text>
         </ZStack>
     );
     const title = (

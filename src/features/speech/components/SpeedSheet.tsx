@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
-import { Chip } from '@/components/Chip';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { SliderBlock } from '@/features/reader/appearance/SliderBlock';
 import { usePreference } from '@/hooks/usePreference';
@@ -33,16 +33,13 @@ export function SpeedSheet({ isOpen, onClose }: { readonly isOpen: boolean; onCl
                 step={0.1}
                 onChange={setSpeed}
             />
-            <Box role="radiogroup" flexDirection="row" flexWrap="wrap" columnGap="s" marginTop="ms">
-                {PRESET_SPEEDS.map((presetSpeed) => (
-                    <Chip
-                        key={presetSpeed}
-                        label={formatSpeed(presetSpeed)}
-                        isSelected={presetSpeed === speed}
-                        flexGrow={1}
-                        onPress={() => setSpeed(presetSpeed)}
-                    />
-                ))}
+            <Box marginTop="ms">
+                <SegmentedControl
+                    accessibilityLabel={t('speed.presets')}
+                    options={PRESET_SPEEDS.map((value) => ({ value, label: formatSpeed(value) }))}
+                    value={speed}
+                    onChange={setSpeed}
+                />
             </Box>
         </Sheet>
     );

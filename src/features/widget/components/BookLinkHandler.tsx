@@ -1,10 +1,10 @@
 import {
     CommonActions,
     StackActions,
-    useNavigation,
+    NavigationContainerRefContext,
     type NavigationState,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { showErrorToast, showToast } from '@/components/toast';
 import { findBook } from '@/database/bookRepository';
 import { i18n } from '@/i18n/i18n';
@@ -23,21 +23,24 @@ function createShowBookAction(state: NavigationState, bookId: string) {
         ...state.routes.slice(0, 1),
         openReader ?? { name: 'Reader', params: { bookId } },
     ];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    // Without `target`, the focused tab navigator would be the first to receive the action.
+    return { ...CommonActions.reset({ ...state, routes, index: 1 }), target: state.key };
 }
 
 /** Opens the widget's links, both at launch and while the app runs. */
 export function BookLinkHandler() {
     const { core, services } = useRuntime();
-    const navigation = useNavigation();
+    const navigation = use(NavigationContainerRefContext);
 
     useEffect(() => {
         async function openLink(url: string | null): Promise<void> {
+            if (!navigation) return;
             if (url === LIBRARY_LINK) return navigation.dispatch(SHOW_LIBRARY_ACTION);
             const bookId = url && parseBookLink(url);
             if (!bookId) return;
             if (await findBook(core.libraryDatabase, bookId)) {
-                navigation.dispatch((state) => createShowBookAction(state, bookId));
+                const state = navigation.getRootState();
+                if (state) navigation.dispatch(createShowBookAction(state, bookId));
             } else {
                 navigation.dispatch(SHOW_LIBRARY_ACTION);
                 showToast(i18n.t('widget:bookDeleted'), { tone: 'info' });
