@@ -1,7 +1,8 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 
-const CANVAS_WIDTH = 1600;
+/** Leaves room for zooming. Much more would alias when the browser scales the canvas down. */
+const OVERSAMPLING = 2;
 const CANVAS_STYLE = { width: '100%', height: '100%', background: '#fff' } as const;
 
 interface PageLink {
@@ -24,7 +25,8 @@ export function PdfCanvasPage({ pdf, pageIndex, onLoad, onLinkPress }: PdfCanvas
     useEffect(() => {
         async function drawPage(canvas: HTMLCanvasElement): Promise<void> {
             const page = await pdf.getPage(pageIndex + 1);
-            const scale = CANVAS_WIDTH / page.getViewport({ scale: 1 }).width;
+            const pixelWidth = OVERSAMPLING * devicePixelRatio * canvas.clientWidth;
+            const scale = pixelWidth / page.getViewport({ scale: 1 }).width;
             const viewport = page.getViewport({ scale });
             canvas.width = viewport.width;
             canvas.height = viewport.height;

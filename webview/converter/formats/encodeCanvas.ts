@@ -1,5 +1,3 @@
-import { AppError } from '@/domain/errors';
-
 const JPEG_QUALITY = 0.88;
 
 /** Encodes `canvas` and frees its pixels, which WebKit otherwise counts until garbage collection. */
@@ -7,11 +5,8 @@ export async function encodeCanvas(
     canvas: HTMLCanvasElement,
     type: 'image/jpeg' | 'image/png',
 ): Promise<Blob> {
-    const size = `${canvas.width}x${canvas.height}`;
-    const image = await new Promise<Blob | null>((resolve) =>
-        canvas.toBlob(resolve, type, JPEG_QUALITY),
-    );
+    // Chromium runs `toBlob` only in idle time, for which a hidden page can wait a second.
+    const dataUrl = canvas.toDataURL(type, JPEG_QUALITY);
     canvas.width = 0;
-    if (!image) throw new AppError('conversionFailed', `cannot encode a ${size} canvas as ${type}`);
-    return image;
+    return (await fetch(dataUrl)).blob();
 }

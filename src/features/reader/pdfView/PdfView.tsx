@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PromptDialog } from '@/components/PromptDialog';
 import { getErrorCode } from '@/domain/errors';
+import { READER_COLORS } from '@/domain/readerColors';
 import { getBookFilePath } from '@/domain/storagePaths';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { useAppTheme } from '@/theme/theme';
 import type { BookViewProps, TextViewProps } from '../bookView';
 import { PageArea } from '../imagePager/PageArea';
 import { usePagePosition } from '../imagePager/usePagePosition';
@@ -16,7 +16,6 @@ import { usePdfPassword } from './usePdfPassword';
 export function PdfView(props: BookViewProps & Pick<TextViewProps, 'onLinkPress'>) {
     const { content, appearance, insets, onCenterTap, onLinkPress, onError } = props;
     const { t } = useTranslation(['pages', 'common']);
-    const { colors } = useAppTheme();
     const { core, services } = useRuntime();
     const { pageIndex, turnToPage } = usePagePosition(props);
     const access = usePdfPassword(content.contentId);
@@ -40,7 +39,7 @@ export function PdfView(props: BookViewProps & Pick<TextViewProps, 'onLinkPress'
                             password={access.password}
                             layout={appearance.layout}
                             size={size}
-                            backgroundColor={colors.background}
+                            backgroundColor={READER_COLORS[appearance.theme].page}
                             pageIndex={pageIndex}
                             onLoad={access.acceptPassword}
                             onPageChange={turnToPage}
