@@ -52,6 +52,20 @@ test('locates matches in reading order across batches and empty chapters', async
     ]);
 });
 
+test('reads only the chapters that textCache lacks', async () => {
+    const core = await createTestCore();
+    const { contentId } = await addTestBookWithText(core, ['No bird.', 'One heron.']);
+    const textCache = ['A cached heron.'];
+
+    const matches = await searchBook(core, contentId, 'heron', { textCache });
+
+    expect(matches.map(({ chapterText }) => chapterText)).toEqual([
+        'A cached heron.',
+        'One heron.',
+    ]);
+    expect(textCache).toHaveLength(2);
+});
+
 test('stops at maxMatchCount', async () => {
     expect(await searchChapters(['no no no', 'no no'], 'no', 4)).toHaveLength(4);
 });

@@ -22,6 +22,11 @@ interface SearchOptions {
     readonly maxMatchCount?: number;
     /** An aborted search resolves with the matches found so far. */
     readonly signal?: AbortSignal;
+    /**
+     * The text of the book's leading chapters, which the search extends. Reading is most of a search's
+     * time, so pass the same array for each query that the user types.
+     */
+    readonly textCache?: string[];
 }
 
 export function isSearchableQuery(query: string): boolean {
@@ -41,25 +46,33 @@ export async function searchBook(
     { contentDatabase }: Core,
     contentId: string,
     query: string,
-    { maxMatchCount = Infinity, signal }: SearchOptions = {},
+    { maxMatchCount = Infinity, signal, textCache = [] }: SearchOptions = {},
 ): Promise<BookMatch[]> {
     const pattern = isSearchableQuery(query) ? createSearchPattern(query) : null;
     if (!pattern) return [];
     const chapters = await listChapterSummaries(contentDatabase, contentId);
     const matches: BookMatch[] = [];
-    let chapterIndex = 0;
-    while (chapterIndex < chapters.length && !signal?.aborted) {
-        const endIndex = findBatchEnd(chapters, chapterIndex);
-        const texts = await readChapterTexts(contentDatabase, contentId, chapterIndex, endIndex);
-        for (const chapterText of texts) {
+    for (let startIndex = 0; startIndex < chapters.length && !signal?.aborted;) {
+        const endIndex = findBatchEnd(chapters, startIndex);
+        // Also awaited for a cached batch, which reads no rows, to let the screen respond.
+        const firstUnreadIndex = Math.min(textCache.length, endIndex);
+        const texts = await readChapterTexts(
+            contentDatabase,
+            contentId,
+            firstUnreadIndex,
+            endIndex,
+        );
+        texts.forEach((text, index) => (textCache[firstUnreadIndex + index] = text));
+        for (let chapterIndex = startIndex; chapterIndex < endIndex; chapterIndex += 1) {
+            const chapterText = textCache[chapterIndex] ?? '';
             for (let match; (match = pattern.exec(chapterText));) {
                 const start = { chapterIndex, offset: match.index };
                 const end = { chapterIndex, offset: pattern.lastIndex };
                 matches.push({ range: { start, end }, chapterText });
                 if (matches.length >= maxMatchCount) return matches;
             }
-            chapterIndex += 1;
         }
+        startIndex = endIndex;
     }
     return matches;
 }

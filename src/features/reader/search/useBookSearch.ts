@@ -38,11 +38,17 @@ export function useBookSearch(
     );
     // Going back, jumping elsewhere or reading on leaves the search.
     const currentMatch = jumpOrigin?.source === 'search' ? shownMatch : null;
+    // The reader remounts for another `contentId`, and a converted chapter never changes.
+    const [textCache] = useState<string[]>([]);
     const isEnabled = isSearchableQuery(query);
     const { data, error, refetch } = useQuery({
         queryKey: ['bookSearch', contentId, isComplete, query.trim()],
         queryFn: ({ signal }) =>
-            searchBook(core, contentId, query, { maxMatchCount: MAX_MATCH_COUNT, signal }),
+            searchBook(core, contentId, query, {
+                maxMatchCount: MAX_MATCH_COUNT,
+                signal,
+                textCache,
+            }),
         enabled: isEnabled,
         placeholderData: keepPreviousData,
         structuralSharing: false,
