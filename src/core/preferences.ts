@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { parseJson } from '@/domain/parseJson';
 import type { KeyValueStore } from '@/platform/storage';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 import { createSerialQueue } from '@/utils/serialQueue';
@@ -26,15 +27,6 @@ export function definePreference<Value>(
     return { key, schema, defaultValue };
 }
 
-function parseStoredValue<Value>(preference: Preference<Value>, json: string | undefined): Value {
-    if (json === undefined) return preference.defaultValue;
-    try {
-        return preference.schema.parse(JSON.parse(json));
-    } catch {
-        return preference.defaultValue;
-    }
-}
-
 export async function loadPreferences(store: KeyValueStore): Promise<Preferences> {
     const storedJson = await store.readAll();
     const values = new Map<string, unknown>();
@@ -43,8 +35,10 @@ export async function loadPreferences(store: KeyValueStore): Promise<Preferences
 
     return {
         get<Value>(preference: Preference<Value>) {
-            const { key } = preference;
-            if (!values.has(key)) values.set(key, parseStoredValue(preference, storedJson[key]));
+            const { key, schema, defaultValue } = preference;
+            if (!values.has(key)) {
+                values.set(key, parseJson(storedJson[key] ?? '', schema) ?? defaultValue);
+            }
             return values.get(key) as Value;
         },
         set({ key }, value) {

@@ -1,6 +1,20 @@
 import type { SqlExecutor } from './database';
 import { insertRows } from './sql';
 import type { TableRow } from './sync/outboxRepository';
+import { selectRecords, type StoredRecord } from './sync/recordRepository';
+
+/** Returns up to `limit` records whose id follows `afterId`, without the children of deleted books. */
+export function listBackupRecords(
+    executor: SqlExecutor,
+    afterId: string,
+    limit: number,
+): Promise<StoredRecord[]> {
+    return selectRecords(
+        executor,
+        `WHERE id > ? AND pendingAction IS NOT 'delete' ORDER BY id LIMIT ?`,
+        [afterId, limit],
+    );
+}
 
 /** Returns up to `limit` reading sessions whose id follows `afterId`, in the order of their ids. */
 export function listSessionRows(

@@ -2,7 +2,13 @@ import type { Book, BookDetails, BookDeviceState, BookRecord } from '@/domain/bo
 import { parseLocator } from '@/domain/locator';
 import type { WorkDetails } from '@/domain/work';
 import type { SqlExecutor, SqlParameter } from './database';
-import { insertRows, parseJsonColumn, serializeJsonColumn, updateRowById } from './sql';
+import {
+    IN_JSON_ARRAY,
+    insertRows,
+    parseJsonColumn,
+    serializeJsonColumn,
+    updateRowById,
+} from './sql';
 
 type EncodedField =
     'subjects' | 'work' | 'locator' | 'isCopy' | 'favorite' | 'isIndexed' | 'searchable';
@@ -15,10 +21,9 @@ interface BookRow extends Omit<Book, EncodedField> {
     favorite: number;
     isIndexed: number;
     searchable: number | null;
-    syncChangeTag: string | null;
 }
 
-function toBook({ syncChangeTag, ...row }: BookRow): Book {
+function toBook(row: BookRow): Book {
     return {
         ...row,
         subjects: JSON.parse(row.subjects) as string[],
@@ -72,6 +77,24 @@ export async function findLastOpenedBook(executor: SqlExecutor): Promise<Book | 
     return book ?? null;
 }
 
+/** Includes deleted books. */
+export function listBooksByIds(executor: SqlExecutor, bookIds: readonly string[]): Promise<Book[]> {
+    return selectBooks(executor, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(bookIds)]);
+}
+
+/** Counts the books finished from `startTime` up to `endTime`, deleted ones included. */
+export async function countFinishedBooks(
+    executor: SqlExecutor,
+    startTime: number,
+    endTime: number,
+): Promise<number> {
+    const row = await executor.selectOne<{ bookCount: number }>(
+        'SELECT count(*) AS bookCount FROM books WHERE finishedAt >= ? AND finishedAt < ?',
+        [startTime, endTime],
+    );
+    return row?.bookCount ?? 0;
+}
+
 export function insertBook(executor: SqlExecutor, book: BookRecord): Promise<void> {
     return insertRows(executor, 'books', [toColumns(book)]);
 }
@@ -83,6 +106,20 @@ export function updateBookDetails(
     modifiedAt: number,
 ): Promise<void> {
     return updateRowById(executor, 'books', bookId, toColumns({ ...changes, modifiedAt }));
+}
+
+/** Leaves `modifiedAt` unchanged in a book that already has the value. */
+export function updateFavorites(
+    executor: SqlExecutor,
+    bookIds: readonly string[],
+    favorite: boolean,
+    modifiedAt: number,
+): Promise<void> {
+    return executor.run(
+        `UPDATE books SET favorite = ?, modifiedAt = ?
+         WHERE id ${IN_JSON_ARRAY} AND favorite != ? AND deletedAt IS NULL`,
+        [favorite, modifiedAt, JSON.stringify(bookIds), favorite],
+    );
 }
 
 /** Leaves `modifiedAt` unchanged, since these fields never sync. */

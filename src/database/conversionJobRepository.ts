@@ -1,6 +1,9 @@
 import type { BookFormat } from '@/domain/formats';
 import type { SqlExecutor } from './database';
-import { insertRows } from './sql';
+import { IN_JSON_ARRAY, insertRows } from './sql';
+
+/** A job with this many attempts is suspended: it runs again only when its book is opened. */
+export const MAX_ATTEMPT_COUNT = 3;
 
 export interface ConversionJob {
     readonly contentId: string;
@@ -40,13 +43,11 @@ export function findConversionJob(
 export function findNextConversionJob(
     executor: SqlExecutor,
     excludedContentIds: readonly string[],
-    maxAttemptCount: number,
 ): Promise<ConversionJob | null> {
-    return selectJob(
-        executor,
-        'attemptCount < ? AND contentId NOT IN (SELECT value FROM json_each(?))',
-        [maxAttemptCount, JSON.stringify(excludedContentIds)],
-    );
+    return selectJob(executor, `attemptCount < ? AND contentId NOT ${IN_JSON_ARRAY}`, [
+        MAX_ATTEMPT_COUNT,
+        JSON.stringify(excludedContentIds),
+    ]);
 }
 
 /** Leaves an existing job unchanged. */
@@ -68,6 +69,13 @@ export function addConversionAttempts(
         'UPDATE conversion_jobs SET attemptCount = attemptCount + ? WHERE contentId = ?',
         [count, contentId],
     );
+}
+
+export function suspendConversionJob(executor: SqlExecutor, contentId: string): Promise<void> {
+    return executor.run('UPDATE conversion_jobs SET attemptCount = ? WHERE contentId = ?', [
+        MAX_ATTEMPT_COUNT,
+        contentId,
+    ]);
 }
 
 export function deleteConversionJob(executor: SqlExecutor, contentId: string): Promise<void> {

@@ -2,7 +2,7 @@ import type { PageCounts } from '@webview/protocol/readerProtocol';
 import { BOOK_NUMBER_SQL } from './bookNumberSql';
 import type { SqlExecutor } from './database';
 
-export const MAX_LAYOUTS_PER_BOOK = 4;
+const MAX_LAYOUTS_PER_BOOK = 4;
 
 /** Keeps the newest `MAX_LAYOUTS_PER_BOOK` layouts. Does nothing if `contentId` was deleted. */
 export async function savePageCounts(

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from './database';
-import { insertRows, upsertRow } from './sql';
+import { IN_JSON_ARRAY, insertRows, upsertRow } from './sql';
 import { CHUNK_ID_STRIDE } from './textChunkRepository';
 
 /** Enough merging to keep up with one batch of entries. */
@@ -111,7 +111,7 @@ export function listHitChunks(
         `SELECT contentId, chunk.chapterIndex, chunk.startOffset, chunk.text, coalesce(following.text, '') AS followingText
          FROM text_chunks AS chunk JOIN contents USING (bookNumber)
          LEFT JOIN text_chunks AS following ON following.id = chunk.id + 1 AND following.chapterIndex = chunk.chapterIndex
-         WHERE chunk.id IN (SELECT value FROM json_each(?)) ORDER BY chunk.id`,
+         WHERE chunk.id ${IN_JSON_ARRAY} ORDER BY chunk.id`,
         [JSON.stringify(chunkIds)],
     );
 }

@@ -5,6 +5,9 @@ type Columns = Readonly<Record<string, SqlParameter>>;
 // Below SQLite's limit of 32,766 parameters in one statement.
 const MAX_PARAMETER_COUNT = 30_000;
 
+/** Tests membership in one parameter, which is a JSON array of any length. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
 /** Inserts `rows`, which all have the same keys, in as few statements as SQLite allows. */
 export async function insertRows(
     executor: SqlExecutor,
@@ -61,4 +64,9 @@ export function serializeJsonColumn(value: unknown): string | null {
 
 export function parseJsonColumn<Value>(json: string | null): Value | null {
     return json === null ? null : (JSON.parse(json) as Value);
+}
+
+/** Resolves after one round trip to the database, during which queued events run. */
+export function pingDatabase(executor: SqlExecutor): Promise<void> {
+    return executor.run('SELECT 1');
 }

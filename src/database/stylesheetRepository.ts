@@ -1,6 +1,6 @@
 import { BOOK_NUMBER_SQL } from './bookNumberSql';
 import type { SqlExecutor } from './database';
-import { insertRows } from './sql';
+import { IN_JSON_ARRAY, insertRows } from './sql';
 
 export interface Stylesheet {
     readonly stylesheetIndex: number;
@@ -27,7 +27,7 @@ export function listStylesheets(
 ): Promise<Stylesheet[]> {
     return executor.selectAll<Stylesheet>(
         `SELECT stylesheetIndex, css FROM stylesheets
-         WHERE bookNumber = ${BOOK_NUMBER_SQL} AND stylesheetIndex IN (SELECT value FROM json_each(?))`,
+         WHERE bookNumber = ${BOOK_NUMBER_SQL} AND stylesheetIndex ${IN_JSON_ARRAY}`,
         [contentId, JSON.stringify(stylesheetIndexes)],
     );
 }

@@ -12,13 +12,23 @@ const DEPENDENT_TABLES = [
     'book_tags',
 ];
 
+const ERASED_DETAILS = {
+    description: null,
+    subjects: '[]',
+    series: null,
+    fileName: '',
+    sourceUrl: null,
+    sourceArchivePath: null,
+    work: null,
+};
+
 export interface ReleasedContent {
     readonly contentId: string;
     readonly format: BookFormat;
 }
 
 /**
- * Marks a book as deleted and deletes its position, marks, settings and links. Its title,
+ * Marks a book as deleted and deletes its position, marks, settings and links. Its title, author,
  * `finishedAt` and reading sessions stay for the statistics. Returns the content to pass to
  * `removeContent` after `transaction` commits, or null if the book has no file.
  */
@@ -26,15 +36,15 @@ export async function tombstoneBook(
     transaction: SqlExecutor,
     bookId: string,
     deletedAt: number,
-    modifiedAt = deletedAt,
 ): Promise<ReleasedContent | null> {
     const content = await transaction.selectOne<ReleasedContent>(
         'SELECT contentId, format FROM books WHERE id = ? AND contentId IS NOT NULL',
         [bookId],
     );
     await updateRowById(transaction, 'books', bookId, {
+        ...ERASED_DETAILS,
         deletedAt,
-        modifiedAt,
+        modifiedAt: deletedAt,
         status: 'missing',
         errorCode: null,
         contentId: null,

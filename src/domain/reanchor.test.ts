@@ -102,3 +102,13 @@ test('never returns a range that covers other words, whatever the edit', () => {
         { seed: 1 },
     );
 });
+
+test('leaves a position on its own picture among pages that are only pictures', () => {
+    const chapters = ['Plates', '', ''].map((label) => ({ label, text: '\uFFFC\n' }));
+    const locator = { chapterIndex: 2, offset: 0 };
+    const quote = { prefix: '', exact: '\uFFFC\n', suffix: '' };
+
+    expect(
+        createTextAnchorer(chapters).findPassage({ locator, quote, chapterLabel: 'Plates' }),
+    ).toEqual(locator);
+});

@@ -55,6 +55,11 @@ function measureMatchingContext(text: string, start: number, quote: TextQuote): 
     return before + after;
 }
 
+function sliceNearbyText(text: string, offset: number) {
+    const windowStart = Math.max(0, offset - NEARBY_RADIUS);
+    return { windowStart, windowText: text.slice(windowStart, offset + NEARBY_RADIUS) };
+}
+
 /** Returns the offset of a quote that has not moved far and has its whole context. */
 function findNearbyOffset(
     text: string,
@@ -62,8 +67,7 @@ function findNearbyOffset(
     expectedOffset: number,
 ): number | null {
     const pattern = prefix + exact + suffix;
-    const windowStart = Math.max(0, expectedOffset - NEARBY_RADIUS);
-    const windowText = text.slice(windowStart, expectedOffset + NEARBY_RADIUS);
+    const { windowStart, windowText } = sliceNearbyText(text, expectedOffset);
     const index = windowText.indexOf(pattern);
     const isUnique = index >= 0 && !windowText.includes(pattern, index + 1);
     return isUnique ? windowStart + index + prefix.length : null;
@@ -106,8 +110,7 @@ function findApproximateOffset(
     expectedOffset: number,
 ): number | null {
     const pattern = prefix + exact + suffix;
-    const windowStart = Math.max(0, expectedOffset - NEARBY_RADIUS);
-    const windowText = text.slice(windowStart, expectedOffset + NEARBY_RADIUS);
+    const { windowStart, windowText } = sliceNearbyText(text, expectedOffset);
     const [offset] = searchApproximately(windowText, pattern, pattern.length * MAX_ERROR_RATE)
         .map((match) => windowStart + Math.min(match.start + prefix.length, match.end))
         .sort(
@@ -141,9 +144,15 @@ export function createTextAnchorer(chapters: readonly ChapterText[]): TextAnchor
         return { chapterIndex, offset: Math.min(locator.offset, lastOffset) };
     }
 
-    function estimateOffset(anchor: StoredAnchor): number {
-        const { chapterIndex, offset } = estimateLocator(anchor);
-        return (chapterStarts[chapterIndex] ?? 0) + offset;
+    function toOffset({ chapterIndex, offset }: Locator): number {
+        return (chapterStarts[chapterIndex] ?? textLength) + offset;
+    }
+
+    /** A quote that is still at its locator is expected there, whatever the chapter labels say. */
+    function estimateOffset(anchor: StoredAnchor, { prefix, exact, suffix }: TextQuote): number {
+        const storedOffset = toOffset(anchor.locator);
+        const isUnmoved = text.startsWith(prefix + exact + suffix, storedOffset - prefix.length);
+        return isUnmoved ? storedOffset : toOffset(estimateLocator(anchor));
     }
 
     return {
@@ -151,7 +160,7 @@ export function createTextAnchorer(chapters: readonly ChapterText[]): TextAnchor
         findRange(anchor) {
             if (!anchor.quote) return null;
             const quote = normalizeQuote(anchor.quote);
-            const offset = findExactOffset(text, quote, estimateOffset(anchor));
+            const offset = findExactOffset(text, quote, estimateOffset(anchor, quote));
             if (offset === null) return null;
             const last = toLocator(offset + quote.exact.length - 1);
             return { start: toLocator(offset), end: { ...last, offset: last.offset + 1 } };
@@ -159,7 +168,7 @@ export function createTextAnchorer(chapters: readonly ChapterText[]): TextAnchor
         findPassage(anchor) {
             if (!anchor.quote) return null;
             const quote = normalizeQuote(anchor.quote);
-            const expectedOffset = estimateOffset(anchor);
+            const expectedOffset = estimateOffset(anchor, quote);
             const offset =
                 findExactOffset(text, quote, expectedOffset) ??
                 findOffsetAfterPrefix(text, quote) ??

@@ -1,6 +1,6 @@
 /**
- * Times are epoch milliseconds. Each synced table has `modifiedAt` and `syncChangeTag`, and a row
- * with `deletedAt` is a tombstone that queries exclude.
+ * Times are epoch milliseconds. Each synced table has `modifiedAt`, and a row with `deletedAt` is a
+ * tombstone that queries exclude. A row's `syncChangeTag` is in its record, in `sync_records`.
  */
 export const library001Tables = `
 CREATE TABLE books (
@@ -35,8 +35,7 @@ CREATE TABLE books (
     lastOpenedAt INTEGER,
     newChapterCount INTEGER NOT NULL DEFAULT 0,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 CREATE INDEX books_by_file_hash ON books (fileHash);
 CREATE INDEX books_by_work_id ON books (workId) WHERE workId IS NOT NULL;
@@ -47,8 +46,7 @@ CREATE TABLE reading_positions (
     quote TEXT,
     progressPct REAL NOT NULL CHECK (progressPct BETWEEN 0 AND 100),
     chapterLabel TEXT,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 
 CREATE TABLE book_settings (
@@ -63,8 +61,7 @@ CREATE TABLE book_settings (
     alignment TEXT NOT NULL,
     pageDirection TEXT NOT NULL,
     pdfView TEXT NOT NULL,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 
 CREATE TABLE bookmarks (
@@ -77,10 +74,13 @@ CREATE TABLE bookmarks (
     isDetached INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 CREATE INDEX bookmarks_by_book ON bookmarks (bookId);
+CREATE TRIGGER erase_deleted_bookmark AFTER UPDATE OF deletedAt ON bookmarks
+WHEN NEW.deletedAt IS NOT NULL BEGIN
+    UPDATE bookmarks SET label = NULL, quote = NULL WHERE id = NEW.id;
+END;
 
 CREATE TABLE highlights (
     id TEXT PRIMARY KEY,
@@ -97,10 +97,13 @@ CREATE TABLE highlights (
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 CREATE INDEX highlights_by_book ON highlights (bookId);
+CREATE TRIGGER erase_deleted_highlight AFTER UPDATE OF deletedAt ON highlights
+WHEN NEW.deletedAt IS NOT NULL BEGIN
+    UPDATE highlights SET text = '', prefix = '', suffix = '', note = NULL WHERE id = NEW.id;
+END;
 
 CREATE TABLE collections (
     id TEXT PRIMARY KEY,
@@ -108,8 +111,7 @@ CREATE TABLE collections (
     sortOrder INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 
 CREATE TABLE book_collections (
@@ -117,7 +119,6 @@ CREATE TABLE book_collections (
     collectionId TEXT NOT NULL REFERENCES collections (id) ON DELETE CASCADE,
     deletedAt INTEGER,
     modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT,
     PRIMARY KEY (bookId, collectionId)
 );
 CREATE INDEX book_collections_by_collection ON book_collections (collectionId);
@@ -127,8 +128,7 @@ CREATE TABLE tags (
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
     nameKey TEXT NOT NULL,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 CREATE UNIQUE INDEX tags_by_name_key ON tags (nameKey) WHERE deletedAt IS NULL;
 
@@ -137,7 +137,6 @@ CREATE TABLE book_tags (
     tagId TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
     deletedAt INTEGER,
     modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT,
     PRIMARY KEY (bookId, tagId)
 );
 CREATE INDEX book_tags_by_tag ON book_tags (tagId);
@@ -163,7 +162,6 @@ CREATE TABLE queue_items (
     addedAt INTEGER NOT NULL,
     importedBookId TEXT REFERENCES books (id) ON DELETE SET NULL,
     deletedAt INTEGER,
-    modifiedAt INTEGER NOT NULL,
-    syncChangeTag TEXT
+    modifiedAt INTEGER NOT NULL
 );
 `;

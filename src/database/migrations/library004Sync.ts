@@ -83,7 +83,13 @@ CREATE TRIGGER books_sync_insert AFTER INSERT ON books WHEN NEW.status IN ('read
 BEGIN ${enqueueSelection('book', `NEW.id, '', 0 WHERE true`)} END;
 CREATE TRIGGER books_sync_import AFTER UPDATE OF status ON books
 WHEN OLD.status IN ('importing', 'failed') AND NEW.status IN ('ready', 'missing')
-BEGIN ${enqueueSelection('book', `NEW.id, '', 0 WHERE true`)} END;
+BEGIN
+    ${enqueueSelection('book', `NEW.id, '', 0 WHERE true`)}
+    -- The links that the book got while it was failed have not synced.
+    ${enqueueSelection('bookCollection', 'bookId, collectionId, modifiedAt FROM book_collections WHERE bookId = NEW.id')}
+    ${enqueueSelection('bookTag', 'bookId, nameKey, book_tags.modifiedAt FROM book_tags JOIN tags ON tags.id = tagId WHERE bookId = NEW.id')}
+END;
+
 CREATE TRIGGER books_sync_update AFTER UPDATE OF modifiedAt, deletedAt ON books
 WHEN OLD.status IN ('ready', 'missing') OR EXISTS (SELECT 1 FROM sync_book_links WHERE bookId = NEW.id)
 BEGIN ${enqueueSelection('book', `NEW.id, '', NEW.modifiedAt WHERE true`)} END;

@@ -1,7 +1,7 @@
 import type { BookStatus } from '@/domain/book';
 import type { BookFormat } from '@/domain/formats';
 import type { SqlExecutor } from '../database';
-import { insertRows } from '../sql';
+import { IN_JSON_ARRAY, insertRows } from '../sql';
 
 /** Joins a local book to its records. A deleted book has no link. */
 export type BookLink = {
@@ -26,7 +26,7 @@ export async function findLinkedBooks(
 ): Promise<Map<string, LinkedBook>> {
     const books = await executor.selectAll<LinkedBook>(
         `SELECT link.*, status, contentId, format, deletedAt FROM sync_book_links AS link JOIN books ON books.id = link.bookId
-         WHERE link.${column} IN (SELECT value FROM json_each(?))`,
+         WHERE link.${column} ${IN_JSON_ARRAY}`,
         [JSON.stringify(values)],
     );
     return new Map(books.map((book) => [book[column], book]));

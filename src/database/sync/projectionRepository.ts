@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '../database';
-import { insertRows } from '../sql';
+import { IN_JSON_ARRAY, insertRows } from '../sql';
 import type { TableRow } from './outboxRepository';
-import { IN_JSON_ARRAY } from './recordRepository';
 import { SYNCED_TABLES, type TableKind } from './syncedTables';
 
 function getConflictTarget(kind: TableKind): string {
@@ -11,7 +10,10 @@ function getConflictTarget(kind: TableKind): string {
     return `(${[bookColumn, itemColumn].filter(Boolean).join(', ')})`;
 }
 
-/** Inserts `rows`. A row that exists takes every given column except `id` and `keptColumns`. */
+/**
+ * Inserts `rows`. A row that exists takes every given column except `id`, and except `keptColumns`
+ * unless it is a tombstone, whose text was erased.
+ */
 export function upsertProjectedRows(
     executor: SqlExecutor,
     kind: TableKind,
@@ -19,8 +21,12 @@ export function upsertProjectedRows(
     keptColumns: readonly string[] = [],
 ): Promise<void> {
     const assignments = Object.keys(rows[0] ?? {})
-        .filter((column) => column !== 'id' && !keptColumns.includes(column))
-        .map((column) => `${column} = excluded.${column}`);
+        .filter((column) => column !== 'id')
+        .map((column) =>
+            keptColumns.includes(column)
+                ? `${column} = iif(deletedAt IS NULL, ${column}, excluded.${column})`
+                : `${column} = excluded.${column}`,
+        );
     return insertRows(
         executor,
         SYNCED_TABLES[kind].name,
@@ -34,7 +40,7 @@ export interface RowKey {
     readonly itemKey: string;
 }
 
-/** Leaves a tombstone, which Undo can revive, in the tables that have them and if `deletedAt` is given. */
+/** Leaves a tombstone in the tables that have them and if `deletedAt` is given. */
 export function removeProjectedRow(
     executor: SqlExecutor,
     kind: TableKind,

@@ -6,7 +6,7 @@ import {
 } from '@/domain/sync/libraryRecord';
 import type { RecordKind } from '@/domain/sync/recordData';
 import type { SqlExecutor, SqlParameter } from '../database';
-import { insertRows } from '../sql';
+import { IN_JSON_ARRAY, insertRows } from '../sql';
 
 /** `blocked`: the cloud's copy is unreadable to this version of the app and is not overwritten. */
 export type PendingAction = 'push' | 'delete' | 'blocked' | null;
@@ -18,8 +18,6 @@ export interface StoredRecord {
     readonly syncChangeTag: string | null;
     readonly pendingAction: PendingAction;
 }
-
-export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 /** `clauses` is the SQL from WHERE onwards. */
 export async function selectRecords(
@@ -66,6 +64,21 @@ export async function findPositionRecords(
     );
     for (const { record } of records) positions.get(record.bookKey)?.push(record);
     return positions;
+}
+
+export function listUnprojectedRecords(
+    executor: SqlExecutor,
+    kind: RecordKind,
+    limit: number,
+): Promise<StoredRecord[]> {
+    return selectRecords(executor, 'WHERE needsProjection AND kind = ? LIMIT ?', [kind, limit]);
+}
+
+export function listUnanchoredRecords(
+    executor: SqlExecutor,
+    bookKey: string,
+): Promise<StoredRecord[]> {
+    return selectRecords(executor, 'WHERE bookKey = ? AND needsAnchor', [bookKey]);
 }
 
 function toKeyColumns(record: LibraryRecord) {

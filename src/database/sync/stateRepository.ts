@@ -30,3 +30,8 @@ export async function countPendingChanges(executor: SqlExecutor): Promise<number
     );
     return row?.changeCount ?? 0;
 }
+
+/** False until the first sync, backup or restore. */
+export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
+    return (await executor.selectOne('SELECT 1 FROM sync_records LIMIT 1')) !== null;
+}

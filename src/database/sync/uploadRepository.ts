@@ -1,11 +1,7 @@
 import type { SqlExecutor } from '../database';
-import {
-    IN_JSON_ARRAY,
-    selectRecords,
-    updateRecordFlags,
-    type StoredRecord,
-} from './recordRepository';
-import { updateSyncState } from './stateRepository';
+import { IN_JSON_ARRAY } from '../sql';
+import { selectRecords, updateRecordFlags, type StoredRecord } from './recordRepository';
+import { readSyncState, updateSyncState } from './stateRepository';
 
 export function listPendingRecords(
     executor: SqlExecutor,
@@ -30,6 +26,17 @@ export function acknowledgePush(
             ),
         ],
     );
+}
+
+/**
+ * Queues `ids` for deletion from the cloud. Before the first pull they are dropped at once, since
+ * that pull returns any of them that the cloud holds.
+ */
+export async function queueDeletion(executor: SqlExecutor, ids: readonly string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await updateRecordFlags(executor, ids, { pendingAction: 'delete' });
+    if ((await readSyncState(executor)).changeTag === null)
+        await acknowledgeDeletion(executor, ids);
 }
 
 /** Handles `ids` leaving the cloud: drops the records of deleted books and requeues any other. */

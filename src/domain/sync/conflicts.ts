@@ -1,7 +1,7 @@
 import type { LibraryRecord, RecordOfKind } from './libraryRecord';
 
 /** Positions saved within this interval of the latest one compete by progress, not by time. */
-export const POSITION_CONFLICT_WINDOW_MS = 60_000;
+const POSITION_CONFLICT_WINDOW_MS = 60_000;
 
 export function uniteIds(first: readonly string[], second: readonly string[]): string[] {
     return [...new Set([...first, ...second])].sort();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { parseJson } from '../parseJson';
 import {
     BOOK_CHILD_KINDS,
-    parseJson,
     RECORD_DATA_SCHEMAS,
     RECORD_KINDS,
     timeSchema,
@@ -9,7 +9,7 @@ import {
     type RecordKind,
 } from './recordData';
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 export interface RecordKey {
     readonly kind: RecordKind;

@@ -3,6 +3,7 @@ import { appearanceSchema } from '../appearance';
 import { BOOK_FORMATS } from '../formats';
 import { LOCATOR_PATTERN } from '../locator';
 import { HIGHLIGHT_COLORS, MAX_NOTE_LENGTH } from '../marks';
+import { parseJson } from '../parseJson';
 import { workDetailsSchema } from '../work';
 
 /** Epoch milliseconds up to the largest value that `Date` accepts. */
@@ -23,15 +24,6 @@ function createBoundedText(minLength: number, maxLength: number) {
 /** Accepts a string that holds JSON which satisfies `schema`. */
 function createJsonText(schema: z.ZodType) {
     return z.string().refine((json) => parseJson(json, schema) !== null);
-}
-
-/** Returns null unless `json` is well-formed and satisfies `schema`. */
-export function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value | null {
-    try {
-        return schema.parse(JSON.parse(json));
-    } catch {
-        return null;
-    }
 }
 
 const quote = createJsonText(

@@ -3,8 +3,8 @@ import { timeSchema } from '@/domain/sync/recordData';
 import { BOOK_FORMATS } from '@/domain/formats';
 
 /**
- * A backup is UTF-8 text with one JSON value on each line: a header, then records, statistics books
- * and sessions, then a trailer with the SHA-256 of everything before it.
+ * A backup is UTF-8 text with one JSON value on each line: a header, then records, sessions and
+ * statistics books, then a trailer with the SHA-256 of everything before it.
  */
 export const BACKUP_VERSION = 1;
 export const BACKUP_FORMAT_NAME = 'inkleaf-backup';

@@ -1,9 +1,10 @@
 import { Buffer } from 'buffer';
 import type { Core } from '@/core/core';
+import { pingDatabase } from '@/database/sql';
 import { AppError } from '@/domain/errors';
+import { parseJson } from '@/domain/parseJson';
 import { getTemporaryPath } from '@/domain/storagePaths';
 import { parseRecord, type LibraryRecord } from '@/domain/sync/libraryRecord';
-import { parseJson } from '@/domain/sync/recordData';
 import {
     BACKUP_BATCH_SIZE,
     BACKUP_VERSION,
@@ -75,7 +76,8 @@ export async function readBackup(core: Core, path: string): Promise<Backup> {
             const batch = lines.slice(start, start + BACKUP_BATCH_SIZE);
             batch.forEach((line, index) => addLine(backup, line, start + index + 1));
             await files.write(bodyPath, joinLines(batch), { append: true });
-            await yieldToInterface(core);
+            // A file write is synchronous on the phone, so it does not let the interface run.
+            await pingDatabase(core.libraryDatabase);
         }
         if ((await files.hashFile(bodyPath)) !== trailer.sha256) {
             throw new AppError('backupDamaged', `contents do not match sha256 ${trailer.sha256}`);
@@ -85,9 +87,4 @@ export async function readBackup(core: Core, path: string): Promise<Backup> {
     }
     checkSessionBooks(backup);
     return backup;
-}
-
-/** A file write is synchronous on the phone. A query is not, so it lets queued events run. */
-function yieldToInterface({ libraryDatabase }: Core): Promise<void> {
-    return libraryDatabase.run('SELECT 1');
 }

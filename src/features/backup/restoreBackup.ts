@@ -2,6 +2,7 @@ import type { Core } from '@/core/core';
 import { insertAbsentRows } from '@/database/backupRepository';
 import type { SqlExecutor } from '@/database/database';
 import { findLinkedBooks } from '@/database/sync/bookKeyRepository';
+import { RECORD_KINDS } from '@/domain/sync/recordData';
 import { anchorReceivedRecords } from '@/features/sync/engine/anchorReceivedRecords';
 import { applyAppSettings } from '@/features/sync/engine/appSettingsRecord';
 import { mergeBackupRecords } from '@/features/sync/engine/mergeIncoming';
@@ -41,21 +42,20 @@ async function restoreStatistics(
     );
 }
 
-/** Merges `backup` into the library by the rules of sync, in one transaction. */
+/**
+ * Merges `backup` into the library by the rules of sync. It commits in batches, so that the app's
+ * queries run in between. Restoring the same backup again completes an interrupted restore.
+ */
 export async function restoreBackup(core: Core, backup: Backup): Promise<void> {
-    const { records } = backup;
-    await runMergeTransaction(
-        core,
-        async (transaction) => {
-            for (let start = 0; start < records.length; start += BACKUP_BATCH_SIZE) {
-                await mergeBackupRecords(
-                    transaction,
-                    records.slice(start, start + BACKUP_BATCH_SIZE),
-                );
-            }
-        },
-        (transaction) => restoreStatistics(transaction, backup),
+    // Books, collections and tags go first, so that no record waits for the one that it refers to.
+    const records = RECORD_KINDS.flatMap((kind) =>
+        backup.records.filter((record) => record.kind === kind),
     );
+    for (let start = 0; start < records.length; start += BACKUP_BATCH_SIZE) {
+        const batch = records.slice(start, start + BACKUP_BATCH_SIZE);
+        await runMergeTransaction(core, (transaction) => mergeBackupRecords(transaction, batch));
+    }
+    await runMergeTransaction(core, (transaction) => restoreStatistics(transaction, backup));
     await applyAppSettings(core);
     await anchorReceivedRecords(core);
 }

@@ -1,7 +1,11 @@
 import type { Core } from '@/core/core';
-import { listSessionRows, listStatisticsBookRows } from '@/database/backupRepository';
+import {
+    listBackupRecords,
+    listSessionRows,
+    listStatisticsBookRows,
+} from '@/database/backupRepository';
 import type { SqlExecutor } from '@/database/database';
-import { selectRecords, type StoredRecord } from '@/database/sync/recordRepository';
+import type { StoredRecord } from '@/database/sync/recordRepository';
 import { isDeletedWithBook } from '@/domain/sync/conflicts';
 import { parseRecord, type LibraryRecord } from '@/domain/sync/libraryRecord';
 import { runMergeTransaction } from '@/features/sync/engine/mergeTransaction';
@@ -43,26 +47,23 @@ function toRecordLines({ id, record, payload }: StoredRecord): string[] {
     return [payload];
 }
 
+/** Holds no transaction, so that the app's queries run between the batches. */
 async function appendLibrary(executor: SqlExecutor, appendLines: AppendLines): Promise<void> {
     await appendRows(
         appendLines,
-        (afterId) =>
-            selectRecords(
-                executor,
-                `WHERE id > ? AND pendingAction IS NOT 'delete' ORDER BY id LIMIT ?`,
-                [afterId, BACKUP_BATCH_SIZE],
-            ),
+        (afterId) => listBackupRecords(executor, afterId, BACKUP_BATCH_SIZE),
         toRecordLines,
-    );
-    await appendRows(
-        appendLines,
-        (afterId) => listStatisticsBookRows(executor, afterId, BACKUP_BATCH_SIZE),
-        (row) => [JSON.stringify({ statisticsBook: statisticsBookSchema.parse(row) })],
     );
     await appendRows(
         appendLines,
         (afterId) => listSessionRows(executor, afterId, BACKUP_BATCH_SIZE),
         (row) => [JSON.stringify({ session: sessionSchema.parse(row) })],
+    );
+    // After the sessions, so that a session saved meanwhile cannot lack its book.
+    await appendRows(
+        appendLines,
+        (afterId) => listStatisticsBookRows(executor, afterId, BACKUP_BATCH_SIZE),
+        (row) => [JSON.stringify({ statisticsBook: statisticsBookSchema.parse(row) })],
     );
 }
 
@@ -74,6 +75,6 @@ export async function writeBackup(core: Core, path: string): Promise<void> {
     const header = { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, createdAt: clock.now() };
     await runMergeTransaction(core);
     await files.write(path, joinLines([JSON.stringify(header)]));
-    await libraryDatabase.runTransaction((snapshot) => appendLibrary(snapshot, appendLines));
+    await appendLibrary(libraryDatabase, appendLines);
     await appendLines([JSON.stringify({ sha256: await files.hashFile(path) })]);
 }

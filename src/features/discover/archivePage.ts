@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '@/domain/parseJson';
 import type { ArchiveSite } from '@/platform/discover';
 import { findArchivePath, findEpubWorkId } from './archiveUrls';
 
@@ -44,14 +45,6 @@ export interface WorkPage {
 
 export type ArchivePage = WorkPage | { readonly kind: 'adultNotice' | 'login' | 'other' };
 
-function parseReport(message: string): z.infer<typeof reportSchema> | null {
-    try {
-        return reportSchema.parse(JSON.parse(message));
-    } catch {
-        return null;
-    }
-}
-
 /**
  * Returns null unless `message` is a report from one of the archive's pages. Android gives only the
  * origin as `senderUrl`, so the path comes from the report once the origin is trusted.
@@ -61,7 +54,8 @@ export function parsePageMessage(
     message: string,
     senderUrl: string,
 ): ArchivePage | null {
-    const report = findArchivePath(site, senderUrl) === null ? null : parseReport(message);
+    const report =
+        findArchivePath(site, senderUrl) === null ? null : parseJson(message, reportSchema);
     const path = report && findArchivePath(site, report.url);
     if (!report || path === null) return null;
 

@@ -10,8 +10,6 @@ import type { Converter } from '@/features/conversion/converter';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 import { runConversionJob } from './runConversionJob';
 
-/** A job that has ended the app this many times runs again only when its book is opened. */
-const MAX_ATTEMPT_COUNT = 3;
 /** How long a running job may continue once other work waits for the converter. */
 export const PREEMPTION_DELAY_MS = 250;
 
@@ -120,11 +118,9 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
         } else if (tasks.length > 0) {
             await tasks.shift()?.();
         } else {
-            const job = await findNextConversionJob(
-                libraryDatabase,
-                [...deferredContentIds],
-                MAX_ATTEMPT_COUNT,
-            ).catch(() => null);
+            const job = await findNextConversionJob(libraryDatabase, [...deferredContentIds]).catch(
+                () => null,
+            );
             if (!job) return false;
             if (!hasNewWork) await runJob(job);
         }

@@ -135,7 +135,7 @@ export function createImporter(core: Core, converter: Converter): Importer {
             tracker.runTask(
                 request.isSilent ? core.createId() : tracker.addTask(request.fileName),
                 (taskId) => importRequest(request, taskId),
-                'uri' in request.source && !request.isSilent,
+                'uri' in request.source && !request.isSourceTemporary && !request.isSilent,
             ),
         retryImport: (bookId) =>
             tracker.runTask(core.createId(), (taskId) => retryBook(bookId, taskId), false),

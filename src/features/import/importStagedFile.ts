@@ -71,7 +71,13 @@ async function importNewFile(
         const failedBookId = await keepCorruptFile(context, file, errorCode);
         return { kind: 'failed', errorCode, failedBookId };
     }
-    return inspection.kind === 'book' ? importUnknownBook(context, file, inspection) : inspection;
+    if (inspection.kind === 'archive') return inspection;
+
+    // Sync or a restore can add the book, without its file, during the inspection.
+    const [book] = await listBooksByFileHash(context.core.libraryDatabase, file.fileHash);
+    if (book?.status !== 'missing') return importUnknownBook(context, file, inspection);
+    await attachFile(context.core, book.id, file, inspection);
+    return { kind: 'attached', bookId: book.id };
 }
 
 async function inspectBook(context: ImportContext, file: StagedFile): Promise<BookInspection> {

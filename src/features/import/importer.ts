@@ -9,6 +9,8 @@ export interface ImportRequest {
     readonly size: number | null;
     /** A `uri` is copied. A `path` in the file store is moved, so the importer then owns it. */
     readonly source: { readonly uri: string } | { readonly path: string };
+    /** The file at `uri` is removed after the import, so a failed task cannot be repeated. */
+    readonly isSourceTemporary?: boolean;
     /** Marks a download: a duplicate asks no question, and a damaged file leaves no failed book. */
     readonly sourceUrl?: string;
     readonly sourceArchivePath?: string;

@@ -47,3 +47,11 @@ test('keeps an archive until the chosen entries are imported', async () => {
     expect(await outcomes).toMatchObject([{ kind: 'imported' }]);
     expect(remove).toHaveBeenCalled();
 });
+
+test('offers no retry for a file that has left the inbox', async () => {
+    const { importer, inboxImporter } = await createTestContext({ inspectionError: 'unknown' });
+
+    await inboxImporter.importNewItems();
+
+    expect(importer.getState().tasks).toMatchObject([{ canRetry: false }]);
+});

@@ -16,7 +16,7 @@ export function createInboxImporter(importer: Importer, shareInbox: ShareInbox):
     const enqueueListing = createSerialQueue();
 
     async function importFile(file: IncomingFile): Promise<ImportOutcome[]> {
-        const outcome = await importer.importFile(file);
+        const outcome = await importer.importFile({ ...file, isSourceTemporary: true });
         return outcome.kind === 'archive' ? importer.waitForArchive(outcome.importId) : [outcome];
     }
 

@@ -5,6 +5,7 @@ import {
     addConversionAttempts,
     deleteConversionJob,
     deleteOrphanConversionJobs,
+    suspendConversionJob,
     type ConversionJob,
 } from '@/database/conversionJobRepository';
 import { isContentReferenced } from '@/database/importRepository';
@@ -12,6 +13,7 @@ import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import { getBookFilePath } from '@/domain/storagePaths';
 import type { ConversionRequest, Converter } from '@/features/conversion/converter';
 import { pdfPasswords } from '@/features/reader/pdfView/pdfPasswords';
+import { isPasswordError } from './inspectFile';
 import { verifyBookFile } from './missingFiles';
 import { readBookText, reanchorMarks } from './reanchorMarks';
 import { removeUnreferencedContent } from './storeBook';
@@ -86,7 +88,9 @@ export async function runConversionJob(
     } catch (error) {
         await removeUnreferencedContent(core, contentId, format);
         const errorCode = options.signal?.aborted ? 'cancelled' : getErrorCode(error);
-        if (isTransientError(errorCode)) {
+        if (isPasswordError(error)) {
+            await suspendConversionJob(core.libraryDatabase, contentId);
+        } else if (isTransientError(errorCode)) {
             await addConversionAttempts(core.libraryDatabase, contentId, -1);
             await deleteOrphanConversionJobs(core.libraryDatabase);
         } else {

@@ -173,6 +173,15 @@ test.each([
     },
 );
 
+test('keeps an author that the user edited', async () => {
+    const { core, bookId, importVersion } = await createTestContext();
+    await updateBookDetails(core.libraryDatabase, bookId, { author: 'My author' }, 1);
+
+    await importVersion(buildWork(writeChapters(11)));
+
+    expect(await getBook(core, bookId)).toMatchObject({ author: 'My author' });
+});
+
 test('attaches another version of the work to its missing book', async () => {
     const { core, bookId, importVersion } = await createTestContext();
     await core.files.remove('books');

@@ -44,16 +44,18 @@ async function readPreviousText({ core, conversionQueue }: ImportContext, book: 
     return isPrepared && book.contentId ? readBookText(core, book.contentId) : null;
 }
 
-/** Returns the title that the book's present file declares, or null if it cannot be read. */
-async function readDeclaredTitle(context: ImportContext, { filePath, fileName }: Book) {
-    if (filePath === null) return null;
-    const { core, converter } = context;
+/** Returns what the book's present file declares, or null if it cannot be read. */
+async function readDeclaredDetails(
+    { core, converter }: ImportContext,
+    book: Book,
+): Promise<FileDetails | null> {
+    if (book.filePath === null) return null;
     const coverPath = getTemporaryPath(core.createId());
     const inspection = await converter
-        .inspectFile({ path: filePath, fileName, coverPath })
+        .inspectFile({ path: book.filePath, fileName: book.fileName, coverPath })
         .catch(() => null);
     await core.files.remove(coverPath);
-    return inspection?.kind === 'book' ? (inspection.metadata.title?.trim() ?? null) : null;
+    return inspection?.kind === 'book' ? getFileDetails(book, inspection) : null;
 }
 
 async function removeUnusedOutput(core: Core, contentId: string): Promise<void> {
@@ -123,15 +125,17 @@ export async function updateWork(
             const answer = await context.askUser({ kind: 'shorterVersion', title: book.title });
             if (!answer.isAccepted) throw new AppError('cancelled', `book ${book.id} is kept`);
         }
-        const declaredTitle =
-            details.title === book.title ? book.title : await readDeclaredTitle(context, book);
+        const hasSameNames = details.title === book.title && details.author === book.author;
+        // A title or author that differs from the declared one is the user's edit.
+        const declared = hasSameNames ? details : await readDeclaredDetails(context, book);
         const newChapterCount = countNewChapters(book, version);
 
         await replaceBookFile(core, book.id, file, inspection, async (transaction, previous) => {
             const now = core.clock.now();
             const changes = {
                 ...details,
-                title: previous.title === declaredTitle ? details.title : previous.title,
+                title: previous.title === declared?.title ? details.title : previous.title,
+                author: previous.author === declared?.author ? details.author : previous.author,
                 sourceUrl: file.sourceUrl ?? previous.sourceUrl,
                 finishedAt: newChapterCount > 0 ? null : previous.finishedAt,
             };

@@ -1,9 +1,11 @@
+import { listTablesContaining } from '@dev/testing/storedText';
 import { addTestBook, addTestBookWithText } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import { findBook } from '@/database/bookRepository';
 import { findContent } from '@/database/contentRepository';
 import { findPosition, savePosition } from '@/database/positionRepository';
 import { getBookFilePath } from '@/domain/storagePaths';
+import { NOTE_DRAFTS, setNoteDraft } from '@/features/annotations/noteDrafts';
 import { createGroup } from '@/features/collections/groups';
 import { deleteBooks } from './deleteBooks';
 
@@ -54,6 +56,32 @@ test('deletes the position and the links', async () => {
             'SELECT bookId FROM book_tags UNION SELECT bookId FROM book_collections',
         ),
     ).toEqual([]);
+});
+
+test('keeps none of the details that the statistics do not show', async () => {
+    const core = await createTestCore();
+    const { id } = await addTestBook(core, {
+        description: 'secret',
+        subjects: ['secret'],
+        series: 'secret',
+        fileName: 'secret.epub',
+        sourceUrl: 'https://archive.example/secret',
+        sourceArchivePath: 'secret.zip/book.epub',
+    });
+
+    await deleteBooks(core, [id]);
+
+    expect(await listTablesContaining(core, 'secret')).toEqual([]);
+});
+
+test('removes the draft of a note', async () => {
+    const core = await createTestCore();
+    const { id } = await addTestBook(core);
+    await setNoteDraft(core, id, { highlightId: 'highlight', text: 'Unfinished' });
+
+    await deleteBooks(core, [id]);
+
+    expect(core.preferences.get(NOTE_DRAFTS)).toEqual({});
 });
 
 test('leaves other books unchanged', async () => {

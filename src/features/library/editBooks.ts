@@ -1,20 +1,15 @@
 import type { Core } from '@/core/core';
-import { updateBookDetails } from '@/database/bookRepository';
+import { updateBookDetails, updateFavorites } from '@/database/bookRepository';
 import { parseName } from '@/domain/name';
 
 export const MAX_TITLE_LENGTH = 500;
 
-/** Leaves `modifiedAt` unchanged in a book that already has the value. */
 export function setFavorite(
     { libraryDatabase, clock }: Core,
     bookIds: readonly string[],
     favorite: boolean,
 ): Promise<void> {
-    return libraryDatabase.run(
-        `UPDATE books SET favorite = ?, modifiedAt = ?
-         WHERE id IN (SELECT value FROM json_each(?)) AND favorite != ? AND deletedAt IS NULL`,
-        [favorite, clock.now(), JSON.stringify(bookIds), favorite],
-    );
+    return updateFavorites(libraryDatabase, bookIds, favorite, clock.now());
 }
 
 export function setFinished(

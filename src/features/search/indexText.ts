@@ -1,7 +1,7 @@
 import { foldText } from '@/domain/textFolding';
 
 /** Each chunk is indexed with this much of the next, so that a phrase can cross the boundary. */
-export const OVERLAP_LENGTH = 200;
+const OVERLAP_LENGTH = 200;
 
 /** Thai, Lao, Burmese, Khmer, kana, Han and Hangul, where spaces do not delimit words. */
 export const UNSPACED_CLASS =

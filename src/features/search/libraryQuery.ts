@@ -20,7 +20,7 @@ export interface LibraryQuery {
     readonly pattern: RegExp;
 }
 
-export function splitIntoWords(text: string): string[] {
+function splitIntoWords(text: string): string[] {
     return toIndexText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 }
 

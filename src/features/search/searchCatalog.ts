@@ -1,15 +1,9 @@
 import type { Core } from '@/core/core';
-import type { Book } from '@/domain/book';
+import { listCatalogEntries, type CatalogEntry } from '@/database/indexStateRepository';
 import { toIndexText } from './indexText';
 import type { LibraryQuery } from './libraryQuery';
 
-/** The few fields of a book that the Search tab needs, so that thousands load quickly. */
-export interface CatalogEntry extends Pick<
-    Book,
-    'id' | 'title' | 'author' | 'format' | 'coverPath' | 'contentId'
-> {
-    readonly textState: 'indexed' | 'indexing' | 'notSearchable';
-}
+export type { CatalogEntry };
 
 export interface SearchCatalog {
     readonly entries: readonly CatalogEntry[];
@@ -20,11 +14,7 @@ export interface SearchCatalog {
 }
 
 export async function loadSearchCatalog({ libraryDatabase }: Core): Promise<SearchCatalog> {
-    const entries = await libraryDatabase.selectAll<CatalogEntry>(
-        `SELECT id, title, author, format, coverPath, contentId,
-                CASE WHEN status = 'missing' OR searchable = 0 THEN 'notSearchable' WHEN isIndexed THEN 'indexed' ELSE 'indexing' END AS textState
-         FROM books WHERE status IN ('ready', 'missing') AND deletedAt IS NULL ORDER BY addedAt DESC`,
-    );
+    const entries = await listCatalogEntries(libraryDatabase);
     const counts = { indexed: 0, indexing: 0, notSearchable: 0 };
     for (const entry of entries) counts[entry.textState] += 1;
     return {

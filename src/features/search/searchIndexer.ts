@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Core } from '@/core/core';
 import {
+    listUnindexedContentIds,
+    markAllUnindexed,
+    markContentIndexed,
+} from '@/database/indexStateRepository';
+import {
     appendIndexEntries,
     clearSearchIndex,
     findIndexProgress,
@@ -54,10 +59,7 @@ function indexNextBatch(
 async function indexBook(core: Core, contentId: string): Promise<void> {
     let state = await indexNextBatch(core, contentId);
     while (state === 'partial') state = await indexNextBatch(core, contentId);
-    if (state === 'complete')
-        await core.libraryDatabase.run('UPDATE books SET isIndexed = 1 WHERE contentId = ?', [
-            contentId,
-        ]);
+    if (state === 'complete') await markContentIndexed(core.libraryDatabase, contentId);
 }
 
 export function createSearchIndexer(core: Core): SearchIndexer {
@@ -71,10 +73,9 @@ export function createSearchIndexer(core: Core): SearchIndexer {
     async function runPass(): Promise<void> {
         queuedPass = null;
         try {
-            const books = await libraryDatabase.selectAll<{ contentId: string }>(
-                `SELECT contentId FROM books WHERE NOT isIndexed AND searchable AND status = 'ready' AND deletedAt IS NULL ORDER BY addedAt DESC`,
-            );
-            for (const { contentId } of books) await enqueueBook(() => indexBook(core, contentId));
+            for (const contentId of await listUnindexedContentIds(libraryDatabase)) {
+                await enqueueBook(() => indexBook(core, contentId));
+            }
             failure.setState(null);
         } catch (error) {
             failure.setState(getErrorCode(error));
@@ -96,7 +97,7 @@ export function createSearchIndexer(core: Core): SearchIndexer {
         async rebuildIndex() {
             await enqueueBook(async () => {
                 // In this order, a kill in between leaves books that look unindexed, never the reverse.
-                await libraryDatabase.run('UPDATE books SET isIndexed = 0 WHERE isIndexed');
+                await markAllUnindexed(libraryDatabase);
                 await contentDatabase.runTransaction(clearSearchIndex);
             });
             await indexPendingBooks();

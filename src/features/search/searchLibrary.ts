@@ -12,7 +12,7 @@ import type { LocatorRange } from '@/domain/locator';
 import { createSnippet, type Snippet } from '@/domain/snippet';
 import type { LibraryQuery } from './libraryQuery';
 
-export const MAX_SNIPPET_COUNT = 3;
+const MAX_SNIPPET_COUNT = 3;
 const BOOKS_PER_PAGE = 6;
 /** A hit in the overlap is in two chunks, so this many chunks hold enough distinct hits. */
 const CHUNK_LIMIT = MAX_SNIPPET_COUNT * 2;

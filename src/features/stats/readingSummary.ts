@@ -1,5 +1,5 @@
 import type { Core } from '@/core/core';
-import { selectBooks } from '@/database/bookRepository';
+import { countFinishedBooks, listBooksByIds } from '@/database/bookRepository';
 import { hasSessions, listSessions } from '@/database/sessionRepository';
 import type { Book } from '@/domain/book';
 import type { ReadingSession } from '@/domain/readingSession';
@@ -58,24 +58,11 @@ async function listMostRead(
                 (secondsByBookId.get(session.bookId) ?? 0) + seconds,
             );
     }
-    const books = await selectBooks(
-        libraryDatabase,
-        'WHERE id IN (SELECT value FROM json_each(?))',
-        [JSON.stringify([...secondsByBookId.keys()])],
-    );
+    const books = await listBooksByIds(libraryDatabase, [...secondsByBookId.keys()]);
     return books
         .map((book) => ({ book, seconds: secondsByBookId.get(book.id) ?? 0 }))
         .sort((first, second) => second.seconds - first.seconds)
         .slice(0, MOST_READ_COUNT);
-}
-
-/** Deleted books count too. */
-async function countFinishedBooks({ libraryDatabase }: Core, span: TimeSpan): Promise<number> {
-    const row = await libraryDatabase.selectOne<{ bookCount: number }>(
-        'SELECT count(*) AS bookCount FROM books WHERE finishedAt >= ? AND finishedAt < ?',
-        [span.startTime, span.endTime],
-    );
-    return row?.bookCount ?? 0;
 }
 
 /** Totals the last `dayCount` local days, today included. */
@@ -87,7 +74,11 @@ export async function loadReadingSummary(core: Core, dayCount: number): Promise<
         joinSpans(days).startTime,
         span.endTime,
     );
-    const finishedCount = await countFinishedBooks(core, span);
+    const finishedCount = await countFinishedBooks(
+        core.libraryDatabase,
+        span.startTime,
+        span.endTime,
+    );
     return {
         hasHistory: finishedCount > 0 || (await hasSessions(core.libraryDatabase)),
         seconds: sumSessions(sessions, span, 'seconds'),

@@ -1,10 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 import { FakeSyncStore } from '@dev/FakeSyncStore';
+import { listTablesContaining } from '@dev/testing/storedText';
+import { addTestHighlight } from '@dev/testing/syncDevice';
 import { listLiveBooks } from '@dev/testing/syncPair';
 import { addTestBook } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import { SYNC_ENABLED, updateAppSettings } from '@/core/appSettings';
+import { deleteHighlight } from '@/database/highlightRepository';
 import { countPendingChanges } from '@/database/sync/stateRepository';
+import { tombstoneBook } from '@/database/tombstoneBook';
+import { writeBackup } from '@/features/backup/writeBackup';
 import type { AppLifecycleState } from '@/platform/system';
 import { createEmitter } from '@/utils/emitter';
 import { SYNC_CALL_TIMEOUT_MS } from './guardSyncCalls';
@@ -54,6 +59,34 @@ test('with sync off, the store is never called', async () => {
     await advanceClock(3_600_000);
 
     expect(store.callCount).toBe(0);
+});
+
+describe('with sync off, after a backup', () => {
+    async function createTestContext() {
+        const { core, advanceClock } = await startController({ isEnabled: false });
+        const { id: bookId } = await addTestBook(core);
+        const highlightId = await addTestHighlight(core, bookId, { note: 'Low water' });
+        await writeBackup(core, 'backup');
+        return { core, advanceClock, bookId, highlightId };
+    }
+
+    test('the note of a deleted highlight is erased', async () => {
+        const { core, advanceClock, highlightId } = await createTestContext();
+
+        await deleteHighlight(core.libraryDatabase, highlightId, core.clock.now());
+        await advanceClock(EDIT_BATCH_DELAY_MS);
+
+        expect(await listTablesContaining(core, 'Low water')).toEqual([]);
+    });
+
+    test('the notes of a deleted book are erased', async () => {
+        const { core, advanceClock, bookId } = await createTestContext();
+
+        await tombstoneBook(core.libraryDatabase, bookId, core.clock.now());
+        await advanceClock(EDIT_BATCH_DELAY_MS);
+
+        expect(await listTablesContaining(core, 'Low water')).toEqual([]);
+    });
 });
 
 test('switching off during a sync stops it after the call in flight', async () => {

@@ -1,6 +1,6 @@
 import { APP_SETTINGS, SYNC_ENABLED } from '@/core/appSettings';
 import type { Core } from '@/core/core';
-import { countPendingChanges, readSyncState } from '@/database/sync/stateRepository';
+import { countPendingChanges, hasRecords, readSyncState } from '@/database/sync/stateRepository';
 import { SYNCED_TABLE_NAMES } from '@/database/sync/syncedTables';
 import { resetCloudState } from '@/database/sync/uploadRepository';
 import type { Services } from '@/platform/services';
@@ -122,15 +122,15 @@ export function createSyncController(core: Core, services: SyncControllerService
     }
 
     /** A write that left nothing to upload, such as the engine's own, starts no sync. */
-    async function syncPendingChanges(): Promise<void> {
-        if (!isEnabled()) return;
-        await runMergeTransaction(core);
-        if ((await countPendingChanges(libraryDatabase)) > 0) await syncNow();
+    async function handleEdits(): Promise<void> {
+        // With sync off, the records from a backup or an earlier sync must still lose deleted text.
+        if (isEnabled() || (await hasRecords(libraryDatabase))) await runMergeTransaction(core);
+        if (isEnabled() && (await countPendingChanges(libraryDatabase)) > 0) await syncNow();
     }
 
     /** A pending timer, whether for a batch or a retry, also covers this edit. */
-    function scheduleEditSync(): void {
-        if (isEnabled() && !cancelTimer) setTimer(syncPendingChanges, EDIT_BATCH_DELAY_MS);
+    function scheduleEditHandling(): void {
+        if (!cancelTimer) setTimer(handleEdits, EDIT_BATCH_DELAY_MS);
     }
 
     function handleActivation(): void {
@@ -143,10 +143,10 @@ export function createSyncController(core: Core, services: SyncControllerService
     return {
         start() {
             libraryDatabase.subscribe((tables) => {
-                if (SYNCED_TABLE_NAMES.some((table) => tables.has(table))) scheduleEditSync();
+                if (SYNCED_TABLE_NAMES.some((table) => tables.has(table))) scheduleEditHandling();
             });
             preferences.subscribe((key) => {
-                if (key === APP_SETTINGS.key) scheduleEditSync();
+                if (key === APP_SETTINGS.key) scheduleEditHandling();
                 if (key !== SYNC_ENABLED.key) return;
                 clearTimer();
                 if (isEnabled()) void restartSync();
@@ -154,7 +154,7 @@ export function createSyncController(core: Core, services: SyncControllerService
             });
             appLifecycle.subscribe((state) => {
                 if (state === 'active') handleActivation();
-                if (state === 'background') syncPendingChanges().catch(console.warn);
+                if (state === 'background') handleEdits().catch(console.warn);
             });
             network.subscribe(() => void restartSync());
             handleActivation();

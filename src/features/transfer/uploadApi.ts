@@ -7,11 +7,12 @@ import {
 } from '@webview/protocol/upload';
 import { Buffer } from 'buffer';
 import { z } from 'zod';
+import { parseJson } from '@/domain/parseJson';
 import { describeError, i18n } from '@/i18n/i18n';
 import type { HttpHandler, HttpResponse, RequestHead } from './http';
 import type { Uploads } from './uploads';
 
-export const MAX_WRONG_PIN_COUNT = 5;
+const MAX_WRONG_PIN_COUNT = 5;
 
 const UPLOAD_PATH_PATTERN = /^\/uploads\/([\w-]+)$/;
 const announcementSchema = z.object({ name: z.string().min(1).max(1024), size: z.int().min(0) });
@@ -41,14 +42,6 @@ function createRefusal(
     return createJsonResponse(status, {
         message: i18n.t(`refusals.${reason}`, { ns: 'transfer' }),
     });
-}
-
-function parseAnnouncement(body: Uint8Array): z.infer<typeof announcementSchema> | null {
-    try {
-        return announcementSchema.parse(JSON.parse(Buffer.from(body).toString()));
-    } catch {
-        return null;
-    }
 }
 
 /** Implements webview/protocol/upload.ts. */
@@ -93,7 +86,7 @@ export function createUploadApi({
         if (method !== 'GET') onActivity();
         if (method === 'POST' && path === '/session') return createJsonResponse(200, {});
         if (method === 'POST' && path === '/uploads') {
-            const announcement = parseAnnouncement(body);
+            const announcement = parseJson(Buffer.from(body).toString(), announcementSchema);
             if (!announcement) return createRefusal(400, 'badRequest');
             return createJsonResponse(
                 201,

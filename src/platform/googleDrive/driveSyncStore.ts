@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '@/domain/sync/recordData';
+import { parseJson } from '@/domain/parseJson';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { SYNC_BATCH_SIZE, SyncError, type SyncRecord, type SyncStore } from '../sync';
 import type { DriveClient, DriveFile } from './driveClient';

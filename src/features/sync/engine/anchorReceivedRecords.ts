@@ -9,7 +9,7 @@ import { findLinkedBooks } from '@/database/sync/bookKeyRepository';
 import {
     findBookRecords,
     listUnanchoredBooks,
-    selectRecords,
+    listUnanchoredRecords,
     updateRecordFlags,
 } from '@/database/sync/recordRepository';
 import { parseLocator, type TextQuote } from '@/domain/locator';
@@ -64,7 +64,7 @@ async function anchorBook(
     const book = (await findLinkedBooks(transaction, 'bookKey', [bookKey])).get(bookKey);
     if (book?.contentId !== contentId) return;
     const anchorer = createTextAnchorer(chapters);
-    const stored = await selectRecords(transaction, 'WHERE bookKey = ? AND needsAnchor', [bookKey]);
+    const stored = await listUnanchoredRecords(transaction, bookKey);
     for (const { record } of stored) await anchorMark(transaction, anchorer, record);
 
     const bookRecords = [...(await findBookRecords(transaction, [bookKey])).values()];

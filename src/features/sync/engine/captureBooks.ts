@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/database/database';
+import { parseJsonColumn } from '@/database/sql';
 import {
     deleteBookLink,
     findLinkedBooks,
@@ -14,10 +15,17 @@ import {
     findBookRecords,
     invalidateDependents,
     saveEditedRecords,
+    updateRecordFlags,
 } from '@/database/sync/recordRepository';
 import { getNextModifiedAt, uniteIds } from '@/domain/sync/conflicts';
-import { deriveBookKey, type LibraryRecord } from '@/domain/sync/libraryRecord';
+import {
+    deriveBookKey,
+    getRecordId,
+    type LibraryRecord,
+    type RecordFields,
+} from '@/domain/sync/libraryRecord';
 import { BOOK_FILE_FIELDS, listDataFields, type RecordData } from '@/domain/sync/recordData';
+import type { WorkDetails } from '@/domain/work';
 import { resolveBookPositions } from './projectItems';
 import { hasEqualFields, pickFields } from './recordFields';
 
@@ -64,6 +72,35 @@ function buildEditRecord(
     return { ...previous, modifiedAt: getNextModifiedAt(editedAt, previous), data };
 }
 
+function readChapterCount(fields: RecordFields | null): number | null {
+    const json = typeof fields?.work === 'string' ? fields.work : null;
+    return parseJsonColumn<WorkDetails>(json)?.chapterCount ?? null;
+}
+
+/** True if the work in `row` has no chapter that the one in `previous` lacks. */
+function isKnownVersion(row: TableRow, previous: LibraryRecord): boolean {
+    return (readChapterCount(row) ?? Infinity) <= (readChapterCount(previous.data) ?? 0);
+}
+
+/**
+ * An update moves a finished book to its first new chapter and clears `finishedAt`. If another device
+ * has already read in a newer file, that would set it back, so both changes are undone.
+ */
+async function undoOutdatedResume(
+    transaction: SqlExecutor,
+    entry: BookEntry,
+    link: BookLink,
+    previous: LibraryRecord,
+): Promise<BookEntry> {
+    const position = (await resolveBookPositions(transaction, [previous])).get(link.bookKey);
+    if (!position?.data || position.data.fileHash === link.fileHash) return entry;
+    await discardPositionEntry(transaction, link.bookId, entry.editedAt);
+    if (entry.row.finishedAt !== null || !isKnownVersion(entry.row, previous)) return entry;
+    await updateRecordFlags(transaction, [getRecordId(previous)], { needsProjection: true });
+    const { finishedAt } = previous.data as RecordData<'book'>;
+    return { ...entry, row: { ...entry.row, finishedAt } };
+}
+
 async function captureLinkedBook(
     transaction: SqlExecutor,
     entry: BookEntry,
@@ -72,23 +109,16 @@ async function captureLinkedBook(
     const { bookKey, bookId } = link;
     const previous = (await findBookRecords(transaction, [bookKey])).get(bookKey);
     if (!previous) throw new Error(`linked bookKey ${bookKey} has no record`);
-    const record = buildEditRecord(entry, link, previous);
-    if (record !== previous) await saveEditedRecords(transaction, [record]);
+    const fileHash = String(entry.row.fileHash);
+    const isDeleted = entry.row.deletedAt !== null;
+    const hasNewFile = !isDeleted && fileHash !== link.fileHash;
 
-    if (entry.row.deletedAt !== null) {
-        await deleteBookLink(transaction, bookKey);
-    } else {
-        const fileHash = String(entry.row.fileHash);
-        if (fileHash === link.fileHash) return;
-        await saveBookLinks(transaction, [{ bookKey, bookId, fileHash }]);
-        // An update moves a finished book to its first new chapter. If another device has already
-        // read in a newer file, that move would set it back.
-        const position = (await resolveBookPositions(transaction, [record])).get(bookKey);
-        if (position?.data && position.data.fileHash !== link.fileHash) {
-            await discardPositionEntry(transaction, bookId, entry.editedAt);
-        }
-    }
-    await invalidateDependents(transaction, [record]);
+    const edit = hasNewFile ? await undoOutdatedResume(transaction, entry, link, previous) : entry;
+    const record = buildEditRecord(edit, link, previous);
+    if (record !== previous) await saveEditedRecords(transaction, [record]);
+    if (isDeleted) await deleteBookLink(transaction, bookKey);
+    if (hasNewFile) await saveBookLinks(transaction, [{ bookKey, bookId, fileHash }]);
+    if (isDeleted || hasNewFile) await invalidateDependents(transaction, [record]);
 }
 
 async function captureImports(

@@ -5,7 +5,7 @@ import type { LinkedBook } from '@/database/sync/bookKeyRepository';
 import { clearOutbox } from '@/database/sync/outboxRepository';
 import {
     listUnprojectedKinds,
-    selectRecords,
+    listUnprojectedRecords,
     updateRecordFlags,
 } from '@/database/sync/recordRepository';
 import { BOOK_CHILD_KINDS, RECORD_KINDS } from '@/domain/sync/recordData';
@@ -15,8 +15,6 @@ import { captureNextBatch } from './captureEdits';
 import { projectBooks } from './projectBooks';
 import { projectBookChildren, projectLibraryItems } from './projectItems';
 
-type TransactionTask = (transaction: SqlExecutor) => Promise<void>;
-
 /** Writes every changed record to the library's tables. Returns the books that this deleted. */
 async function projectChangedRecords(core: Core, transaction: SqlExecutor): Promise<LinkedBook[]> {
     const changedKinds = await listUnprojectedKinds(transaction);
@@ -24,11 +22,7 @@ async function projectChangedRecords(core: Core, transaction: SqlExecutor): Prom
     for (const kind of RECORD_KINDS.filter((candidate) => changedKinds.has(candidate))) {
         let batchLength: number;
         do {
-            const batch = await selectRecords(
-                transaction,
-                'WHERE needsProjection AND kind = ? LIMIT ?',
-                [kind, SYNC_BATCH_SIZE],
-            );
+            const batch = await listUnprojectedRecords(transaction, kind, SYNC_BATCH_SIZE);
             batchLength = batch.length;
             const ids = batch.map(({ id }) => id);
             await updateRecordFlags(transaction, ids, { needsProjection: false });
@@ -48,14 +42,12 @@ async function projectChangedRecords(core: Core, transaction: SqlExecutor): Prom
 
 /**
  * Runs `task` in a transaction in which every local edit is already a record, and writes the
- * records that it changed to the library, and then runs `finalTask`. None of these writes counts as
- * a local edit. A long outbox is first emptied in transactions of its own, so that the app's
- * queries run in between.
+ * records that it changed to the library. None of these writes counts as a local edit. A long outbox
+ * is first emptied in transactions of its own, so that the app's queries run in between.
  */
 export async function runMergeTransaction(
     core: Core,
-    task?: TransactionTask,
-    finalTask?: TransactionTask,
+    task?: (transaction: SqlExecutor) => Promise<void>,
 ): Promise<void> {
     let deletedBooks: LinkedBook[] | null = null;
     while (deletedBooks === null) {
@@ -67,7 +59,6 @@ export async function runMergeTransaction(
             await captureAppSettings(core, transaction);
             await task?.(transaction);
             const books = await projectChangedRecords(core, transaction);
-            await finalTask?.(transaction);
             await clearOutbox(transaction);
             return books;
         });

@@ -13,6 +13,7 @@ import {
     updateRecordFlags,
 } from '@/database/sync/recordRepository';
 import { listDataColumns, SYNCED_TABLES, type TableKind } from '@/database/sync/syncedTables';
+import { queueDeletion } from '@/database/sync/uploadRepository';
 import { isDeletedWithBook, resolvePosition } from '@/domain/sync/conflicts';
 import { getRecordId, type LibraryRecord, type RecordOfKind } from '@/domain/sync/libraryRecord';
 import { MARK_ANCHOR_FIELDS } from '@/domain/sync/recordData';
@@ -158,7 +159,7 @@ export async function projectBookChildren(
             await removeProjectedRow(transaction, kind, { ...book, ...record }, deletedAt);
         }
     }
-    await updateRecordFlags(transaction, orphanIds, { pendingAction: 'delete' });
+    await queueDeletion(transaction, orphanIds);
 
     switch (kind) {
         case 'position':

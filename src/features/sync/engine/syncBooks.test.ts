@@ -11,6 +11,7 @@ import { updateBookDetails, updateBookDeviceState } from '@/database/bookReposit
 import { listHighlights } from '@/database/highlightRepository';
 import { countPendingChanges } from '@/database/sync/stateRepository';
 import { tombstoneBook } from '@/database/tombstoneBook';
+import { createGroup } from '@/features/collections/groups';
 import { runSync } from './runSync';
 
 function deleteBook(core: Core, bookId: string) {
@@ -43,6 +44,16 @@ test('a kept copy is a separate book on the other device', async () => {
     expect(await listLiveBooks(tablet)).toHaveLength(2);
 });
 
+test('favorite and finishedAt reach the other device', async () => {
+    const { phone, tablet, phoneBookId, syncBoth } = await createPairWithBook();
+    const changes = { favorite: true, finishedAt: phone.clock.now() };
+    await updateBookDetails(phone.libraryDatabase, phoneBookId, changes, phone.clock.now());
+
+    await syncBoth();
+
+    expect(await listLiveBooks(tablet)).toMatchObject([changes]);
+});
+
 test('a later import does not overwrite the details edited on another device', async () => {
     const { phone, tablet, syncBoth, advanceClocks } = await createDevicePair();
     const { id } = await addTestBook(phone, { fileHash: SHARED_FILE_HASH });
@@ -62,6 +73,18 @@ test.each(['importing', 'failed'] as const)('a book that is %s does not sync', a
     await syncBoth();
 
     expect(store.listRecords()).toEqual([]);
+});
+
+test('a tag given to a failed book syncs once the book is ready', async () => {
+    const { phone, tablet, syncBoth } = await createDevicePair();
+    const { id } = await addTestBook(phone, { status: 'failed' });
+    await createGroup(phone, 'tag', 'sea', [id]);
+    await syncBoth();
+    await updateBookDeviceState(phone.libraryDatabase, id, { status: 'ready' });
+
+    await syncBoth();
+
+    expect((await readLibrarySnapshot(tablet)).bookTags).toMatchObject([{ nameKey: 'sea' }]);
 });
 
 test('a change of device state queues nothing', async () => {

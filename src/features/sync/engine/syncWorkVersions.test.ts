@@ -3,7 +3,7 @@ import { createDevicePair, listLiveBooks } from '@dev/testing/syncPair';
 import { addTestBookWithText } from '@dev/testing/testBooks';
 import type { Core } from '@/core/core';
 import { updateBookDetails } from '@/database/bookRepository';
-import { listHighlights, updateHighlight } from '@/database/highlightRepository';
+import { deleteHighlight, listHighlights, updateHighlight } from '@/database/highlightRepository';
 import { savePosition } from '@/database/positionRepository';
 
 const OLD_TEXT = ['The tide turned at noon.'];
@@ -81,6 +81,21 @@ test('a note written in the older download leaves the newer one’s anchor', asy
 
     expect(await listHighlights(phone.libraryDatabase)).toMatchObject([
         { note: 'Low water', isDetached: false, range: TIDE_IN_NEW_TEXT },
+    ]);
+});
+
+test('a highlight that a later edit in the other download revives has its words', async () => {
+    const { phone, tablet, phoneBook, advanceClocks, syncBoth } = await createPairWithVersions();
+    const id = await addTestHighlight(phone, phoneBook.id, { range: TIDE_IN_NEW_TEXT });
+    await syncBoth();
+    await deleteHighlight(tablet.libraryDatabase, id, tablet.clock.now());
+    advanceClocks(1000);
+    await updateHighlight(phone.libraryDatabase, id, { note: 'Low water' }, phone.clock.now());
+
+    await syncBoth();
+
+    expect(await listHighlights(tablet.libraryDatabase)).toMatchObject([
+        { quote: { exact: 'tide' }, range: { start: { offset: 4 } } },
     ]);
 });
 
