@@ -1,16 +1,3 @@
-import { createServer } from 'node:http';
-import sirv from 'sirv';
-import { resolveProjectPath } from '@webview/build/paths';
-import { PREVIEW_PORT } from '../node/previewPorts';
-import { startSideServers } from './startSideServers';
+import { startPreviewServer } from './previewServer';
 
-/** Serves the static build in dev/dist. */
-async function servePreview(): Promise<void> {
-    await startSideServers();
-    createServer(sirv(resolveProjectPath('dev/dist'), { dev: true })).listen(
-        PREVIEW_PORT,
-        '127.0.0.1',
-    );
-}
-
-void servePreview();
+void startPreviewServer();
