@@ -9,6 +9,7 @@ const MAX_HEADER_READ_SIZE = 1024;
 const MAX_CACHED_HEADER_COUNT = 20_000;
 const OUTPUT_CHUNK_SIZE = 3 * 1024 ** 2;
 const CHUNKS_PER_CHECKPOINT = 3;
+const MEMORY_PRESSURE_SIZE = 8 * PART_SIZE;
 
 export function postEvent(event: WorkerEvent): void {
     postMessage(event, { transfer: event.type === 'output' ? [event.bytes.buffer] : [] });
@@ -16,6 +17,7 @@ export function postEvent(event: WorkerEvent): void {
 
 // One object serves every poll, since a blocked worker is slow to collect finished ones.
 const request = new XMLHttpRequest();
+let sleepMemory: WebAssembly.Memory | undefined;
 
 function loadIfPresent(uri: string): Bytes | null {
     request.open('GET', uri, false);
@@ -29,18 +31,37 @@ function loadIfPresent(uri: string): Bytes | null {
     return request.status < 400 && bytes.length > 0 ? bytes : null;
 }
 
+/** Sleeps where the engine has shared WebAssembly memory, and spins elsewhere. */
+function blockThread(durationMs: number): void {
+    const resumeAt = performance.now() + durationMs;
+    try {
+        sleepMemory ??= new WebAssembly.Memory({ initial: 1, maximum: 1, shared: true });
+        Atomics.wait(new Int32Array(sleepMemory.buffer), 0, 0, durationMs);
+    } catch {
+        while (performance.now() < resumeAt);
+    }
+}
+
 /**
- * 7-Zip runs synchronously, so the worker can receive no message, and a `file://` page has no
- * shared memory to wait on. A file that appears is the only signal. The page ends the wait, if the
+ * 7-Zip runs synchronously, so the worker can receive no message, and a `file://` page cannot
+ * share memory with it. A file that appears is the only signal. The page ends the wait, if the
  * app fails, by terminating the worker.
  */
 function waitForFile(uri: string): Bytes {
     for (let delayMs = MIN_POLL_DELAY_MS; ; delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS)) {
         const bytes = loadIfPresent(uri);
         if (bytes) return bytes;
-        const retryAt = performance.now() + delayMs;
-        while (performance.now() < retryAt);
+        blockThread(delayMs);
     }
+}
+
+/**
+ * A finished synchronous request keeps a copy of its response that the garbage collector does not
+ * count, and a blocked worker has no idle time to collect in. This buffer is counted, so it brings
+ * the next collection forward. It is never written, so it occupies no physical memory.
+ */
+function addMemoryPressure(): ArrayBuffer {
+    return new ArrayBuffer(MEMORY_PRESSURE_SIZE);
 }
 
 /** Returns a function that reads up to `length` bytes, and fewer at the end of a part. */
@@ -59,6 +80,7 @@ export function createInputReader({
         if (!part) {
             postEvent({ type: 'partRequest', partIndex });
             part = waitForFile(uriPrefix + getPartSuffix(partIndex));
+            addMemoryPressure();
             const [oldestIndex = 0] = parts.keys();
             if (parts.size === CACHED_PART_COUNT) parts.delete(oldestIndex);
             parts.set(partIndex, part);
