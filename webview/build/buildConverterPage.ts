@@ -27,7 +27,7 @@ export async function buildConverterPage(): Promise<void> {
     await mkdir(path.join(PAGES_DIRECTORY, 'converter'), { recursive: true });
     const onDemandModules = {
         ...(await findFormatEntryPoints()),
-        'converter/chardet': path.join(SOURCE_DIRECTORY, 'text/detectEncodings.ts'),
+        'converter/encodings': path.join(SOURCE_DIRECTORY, 'text/detectEncodings.ts'),
     };
     await Promise.all([
         bundleScripts({ converter: path.join(SOURCE_DIRECTORY, 'main.ts') }),

@@ -18,6 +18,7 @@ function encodeText(text: string, encoding: string): Uint8Array {
 for (const [encoding, sentence] of [
     ['gb18030', CHINESE],
     ['windows-1251', RUSSIAN],
+    ['ibm866', RUSSIAN],
 ] as const) {
     test(`reads a text file in ${encoding}`, async ({ convertFile }) => {
         const { text } = await convertFile(encodeText(sentence.repeat(5), encoding), 'book.txt');
@@ -30,6 +31,12 @@ test('reads a text file in UTF-16', async ({ convertFile }) => {
     const { text } = await convertFile(Buffer.from(`\ufeff${RUSSIAN}`, 'utf16le'), 'book.txt');
 
     expect(text.trim()).toBe(RUSSIAN.trim());
+});
+
+test('reads UTF-16 without a byte order mark', async ({ convertFile }) => {
+    const { text } = await convertFile(Buffer.from(`${LONG_PARAGRAPH}Café`, 'utf16le'), 'book.txt');
+
+    expect(text.trim()).toBe(`${LONG_PARAGRAPH}Café`);
 });
 
 test('loses only one character of a UTF-8 file with a damaged byte', async ({ convertFile }) => {
@@ -52,6 +59,12 @@ test('prefers a byte order mark to a stale HTML declaration', async ({ convertFi
     const { text } = await convertFile('\ufeff<meta charset="windows-1251"><p>Метель', 'page.html');
 
     expect(text.trim()).toBe('Метель');
+});
+
+test('ignores a declaration of UTF-16 in HTML that is not in it', async ({ convertFile }) => {
+    const { text } = await convertFile('<meta charset="unicode"><p>Salt road', 'page.html');
+
+    expect(text.trim()).toBe('Salt road');
 });
 
 test('splits HTML at headings inside wrappers', async ({ convertFile }) => {

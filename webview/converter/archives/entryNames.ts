@@ -7,7 +7,7 @@ const CP437_UPPER_HALF =
     'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
 const NOT_RUSSIAN_PATTERN = /[^\0-\x7fА-яЁё№]|[a-z][А-яЁё]|[А-яЁё][a-z]|[а-я][А-Я][а-я][А-Я]/;
 const WESTERN_PATTERN = /^[\0-\x7fÀ-ÿ]*$/;
-const MULTI_BYTE_ENCODING_PATTERN = /^(Shift_JIS|GB18030|Big5|EUC-KR|windows-1251)$/;
+const MULTI_BYTE_ENCODING_PATTERN = /^(shift_jis|gb18030|big5|euc-kr|windows-1251)$/;
 
 function decodeCp437(bytes: Uint8Array): string {
     return Array.from(
@@ -23,7 +23,7 @@ function createDecoder(encoding: string): DecodeName {
 
 /**
  * Chooses the encoding of ZIP entry names that lack the UTF-8 flag, given all of them joined.
- * Windows writes them in a DOS code page, and chardet knows neither 866 nor 437.
+ * Windows writes them in a DOS code page, and a few short names are too little for detection.
  */
 export async function chooseNameDecoder(names: Uint8Array): Promise<DecodeName> {
     const decodesCleanly = (encoding: string): boolean =>

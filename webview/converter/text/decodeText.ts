@@ -1,8 +1,24 @@
 import { loadModule } from '../loadModule';
 
+const UTF8_SAMPLE_SIZE = 1024 ** 2;
+
 export async function listLikelyEncodings(bytes: Uint8Array): Promise<string[]> {
-    const chardet = await loadModule<typeof import('./detectEncodings')>('chardet');
-    return chardet.detectEncodings(bytes);
+    const detector = await loadModule<typeof import('./detectEncodings')>('encodings');
+    return detector.detectEncodings(bytes);
+}
+
+/** A byte order mark outranks a declaration, which an editor leaves when it changes the encoding. */
+function findMarkedEncoding([first, second, third]: Uint8Array): string | undefined {
+    if (first === 0xff && second === 0xfe) return 'utf-16le';
+    if (first === 0xfe && second === 0xff) return 'utf-16be';
+    return first === 0xef && second === 0xbb && third === 0xbf ? 'utf-8' : undefined;
+}
+
+/** The detector rules UTF-8 out for one damaged byte, and takes 100 ms to load. */
+function isMostlyValidUtf8(bytes: Uint8Array): boolean {
+    const sample = new TextDecoder().decode(bytes.subarray(0, UTF8_SAMPLE_SIZE));
+    const nonAsciiText = sample.replace(/[\0-\x7f]+/g, '');
+    return nonAsciiText.replaceAll('\uFFFD', '').length > nonAsciiText.length / 2;
 }
 
 function isSupportedEncoding(encoding: string): boolean {
@@ -15,8 +31,8 @@ function isSupportedEncoding(encoding: string): boolean {
 
 export async function decodeText(bytes: Uint8Array, declaredEncoding?: string): Promise<string> {
     const encoding =
-        declaredEncoding && isSupportedEncoding(declaredEncoding)
-            ? declaredEncoding
-            : (await listLikelyEncodings(bytes)).find(isSupportedEncoding);
+        findMarkedEncoding(bytes) ??
+        (declaredEncoding && isSupportedEncoding(declaredEncoding) ? declaredEncoding : null) ??
+        (isMostlyValidUtf8(bytes) ? 'utf-8' : (await listLikelyEncodings(bytes))[0]);
     return new TextDecoder(encoding).decode(bytes);
 }

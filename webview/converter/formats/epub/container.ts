@@ -2,6 +2,7 @@ import { AppError } from '@/domain/errors';
 import type { Bytes } from '../../files/loadBytes';
 import { createPathLookup } from '../../paths';
 import type { FormatContext } from '../../sourceBook';
+import { findXmlEncoding } from '../reflowable/markup';
 import { getAttribute, parseXml } from './xml';
 
 /** The files of an EPUB, found leniently since books misspell their own paths. */
@@ -15,17 +16,6 @@ export interface EpubContainer {
     readText(path: string): Promise<string>;
 }
 
-const DECLARATION_SIZE = 1024;
-
-/** EPUB text is UTF-8 unless a byte order mark or a declaration says otherwise. */
-function findDeclaredEncoding(bytes: Bytes): string {
-    const head = String.fromCharCode(...bytes.subarray(0, DECLARATION_SIZE));
-    if (head.startsWith('\xff\xfe')) return 'utf-16le';
-    if (head.startsWith('\xfe\xff')) return 'utf-16be';
-    const encoding = /^\s*<\?xml[^>]+encoding=["'](?!utf-16)([\w-]+)/i.exec(head)?.[1];
-    return encoding ?? 'utf-8';
-}
-
 export async function openContainer(context: FormatContext): Promise<EpubContainer> {
     const archive = await context.openArchive();
     const findEntry = createPathLookup(archive.entries.map((entry) => [entry.path, entry]));
@@ -37,10 +27,13 @@ export async function openContainer(context: FormatContext): Promise<EpubContain
 
     async function readText(path: string): Promise<string> {
         const bytes = await readBytes(path);
-        return bytes ? context.decodeText(bytes, findDeclaredEncoding(bytes)) : '';
+        return bytes ? context.decodeText(bytes, findXmlEncoding(bytes) ?? 'utf-8') : '';
     }
 
-    const rootFile = parseXml(await readText('META-INF/container.xml')).querySelector('rootfile');
+    // A container may list another rendition, such as a PDF, before the package document.
+    const rootFile = parseXml(await readText('META-INF/container.xml')).querySelector(
+        'rootfile:not([media-type]), rootfile[media-type*="xml"]',
+    );
     const packageEntry =
         findEntry(getAttribute(rootFile, 'full-path')) ??
         archive.entries.find(({ path }) => /\.opf$/i.test(path) && !path.startsWith('__MACOSX/'));

@@ -1,20 +1,24 @@
 import { AppError } from '@/domain/errors';
 import { toByteString } from './byteString';
 
-const ENCODING_DECLARATION =
-    /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)|<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;
+const XML_DECLARATION = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)/i;
+const META_DECLARATION = /<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;
 const DECLARATION_SEARCH_LENGTH = 4096;
-const UTF_8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
+
+function matchEncoding(bytes: Uint8Array, declaration: RegExp): string | undefined {
+    const head = toByteString(bytes.subarray(0, DECLARATION_SEARCH_LENGTH));
+    const encoding = declaration.exec(head)?.[1];
+    // A declaration that is readable as ASCII is not in UTF-16, whatever it says.
+    return /^(utf-16|unicode|ucs-2)/i.test(encoding ?? '') ? undefined : encoding;
+}
+
+export function findXmlEncoding(bytes: Uint8Array): string | undefined {
+    return matchEncoding(bytes, XML_DECLARATION);
+}
 
 /** Returns the encoding that an XML declaration or a meta element names. */
 export function findDeclaredEncoding(bytes: Uint8Array): string | undefined {
-    const head = toByteString(bytes.subarray(0, DECLARATION_SEARCH_LENGTH));
-    // An editor that saves as UTF-8 adds the mark and leaves the old declaration.
-    if (head.startsWith(UTF_8_BYTE_ORDER_MARK)) return 'utf-8';
-    const match = ENCODING_DECLARATION.exec(head);
-    const encoding = match?.[1] ?? match?.[2];
-    // A declaration that is readable as ASCII is not in UTF-16, whatever it says.
-    return encoding?.toLowerCase().startsWith('utf-16') ? undefined : encoding;
+    return findXmlEncoding(bytes) ?? matchEncoding(bytes, META_DECLARATION);
 }
 
 /** Returns the root element. Throws `fileDamaged` if `source` is not well-formed. */
