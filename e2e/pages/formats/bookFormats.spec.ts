@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { buildFb2 } from '@dev/fixtures/fb2File';
-import { buildMobi } from '@dev/fixtures/mobiFile';
+import { buildMobi, buildPalmDoc } from '@dev/fixtures/mobiFile';
 import { expect, test } from '../converter/converterTest';
 
 const FB2_BODY = '<body><section><p>Text</p></section></body>';
@@ -51,6 +51,12 @@ test('splits a MOBI file at page breaks, without blank chapters', async ({ conve
     const { chapterTexts } = await convertFile(buildMobi({ title: 'Book', html }), 'book.mobi');
 
     expect(chapterTexts.map((text) => text.trim())).toEqual(['Один', 'Два']);
+});
+
+test('reads a PalmDOC file of plain text', async ({ convertFile }) => {
+    const { inspection, text } = await convertFile(buildPalmDoc('Tides', '1 < 2'), 'book.prc');
+
+    expect([inspection.metadata.title, text.trim()]).toEqual(['Tides', '1 < 2']);
 });
 
 test('refuses a MOBI file with DRM', async ({ convertFile }) => {

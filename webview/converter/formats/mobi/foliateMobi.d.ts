@@ -13,8 +13,7 @@ declare module 'foliate-js/mobi.js' {
             readonly subject?: string[];
             readonly language?: string | string[];
         };
-        /** A KF8 section without content has neither member. */
-        readonly sections: readonly { size?: number; createDocument?(): Promise<Document> }[];
+        readonly sections: readonly { size: number; createDocument(): Promise<Document> }[];
         readonly toc?: readonly MobiTocItem[];
         /** KF8 only. */
         readonly dir?: string;
@@ -38,6 +37,8 @@ declare module 'foliate-js/mobi.js' {
 
     export class MOBI {
         constructor(options: { unzlib(bytes: Uint8Array): Uint8Array });
+        readonly headers: { readonly kf8: { readonly skel: number } | null };
+        loadRecord(index: number): Promise<ArrayBuffer>;
         open(file: RecordSource): Promise<MobiBook | Kf8Book>;
         decode(bytes: Uint8Array): string;
         loadResource(index: number): Promise<ArrayBuffer | Uint8Array<ArrayBuffer>>;

@@ -1,11 +1,11 @@
-import { unzlibSync } from 'fflate';
-import { MOBI } from 'foliate-js/mobi.js';
 import { parseHtml } from '../../html/parseHtml';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { getCollapsedText } from '../reflowable/markup';
-import { assertReadableMobi } from './header';
 import { openKf8 } from './kf8';
 import { openMobi6 } from './mobi6';
+import { MobiParser } from './mobiParser';
+import { parsePalmDatabase } from './palmDatabase';
+import { openPalmDoc } from './palmDoc';
 import type { OpenBook } from '../../sourceBook';
 import type { BookMetadata } from '@/domain/metadata';
 import type { MobiBook, RecordSource } from 'foliate-js/mobi.js';
@@ -31,11 +31,13 @@ function createRecordSource({ buffer, byteOffset, length }: Uint8Array<ArrayBuff
     };
 }
 
-export const openBook: OpenBook = async ({ file }) => {
+export const openBook: OpenBook = async ({ file, decodeText }) => {
     const bytes = await file.readAll(MAX_ILLUSTRATED_FILE_SIZE);
-    assertReadableMobi(bytes);
+    const database = parsePalmDatabase(bytes);
+    if (database.isPalmDoc) return openPalmDoc(database, decodeText);
+
     const records = createRecordSource(bytes);
-    const mobi = new MOBI({ unzlib: unzlibSync });
+    const mobi = new MobiParser();
     const book = await mobi.open(records);
     const content = 'loadFlow' in book ? openKf8(mobi, book, records) : await openMobi6(mobi, book);
     return {

@@ -1,11 +1,10 @@
-import { unzlibSync } from 'fflate';
-import { MOBI } from 'foliate-js/mobi.js';
 import { parseHtml } from '../../html/parseHtml';
 import { toByteString } from '../reflowable/byteString';
 import { memoize } from '../reflowable/memoize';
+import { MobiParser } from './mobiParser';
 import { convertToc, getSectionPath } from './sections';
 import type { SourceBook } from '../../sourceBook';
-import type { Kf8Book, MobiTocItem, RecordSource } from 'foliate-js/mobi.js';
+import type { Kf8Book, MOBI, MobiTocItem, RecordSource } from 'foliate-js/mobi.js';
 
 const RESOURCE_URI = /kindle:(flow|embed):(\w+)(?:\?mime=[\w/+.-]+)?/g;
 const POSITION_URI = /^kindle:pos:fid:\w+:off:\w+/;
@@ -15,7 +14,7 @@ const RESOURCE_ID_RADIX = 32;
  * foliate-js 1.0.1 applies a link's byte offset to decoded text, so it misses the target after any
  * non-ASCII character. With one character for each byte, the offsets hold.
  */
-class LinkResolvingMobi extends MOBI {
+class LinkResolvingParser extends MobiParser {
     override decode(bytes: Uint8Array): string {
         return toByteString(new Uint8Array(bytes));
     }
@@ -36,10 +35,10 @@ function listTocHrefs(items: readonly MobiTocItem[] = []): string[] {
 /** Puts an anchor at each position, since the elements there need not have an id. */
 async function insertLinkTargets(
     records: RecordSource,
-    documents: readonly (Document | undefined)[],
+    documents: readonly Document[],
     positionUris: ReadonlySet<string>,
 ): Promise<void> {
-    const resolver = (await new LinkResolvingMobi({ unzlib: unzlibSync }).open(records)) as Kf8Book;
+    const resolver = (await new LinkResolvingParser().open(records)) as Kf8Book;
     for (const uri of positionUris) {
         const position = await resolver.resolveHref(uri);
         const document = position && documents[position.index];
@@ -69,12 +68,12 @@ export function openKf8(
         replaceResourceUris(mobi.decode(await book.loadFlow(getResourceNumber(path))));
 
     const loadDocuments = memoize(async () => {
-        const documents: (Document | undefined)[] = [];
-        for (const section of book.sections) documents.push(await section.createDocument?.());
+        const documents: Document[] = [];
+        for (const section of book.sections) documents.push(await section.createDocument());
 
         const positionUris = new Set(listTocHrefs(book.toc));
         for (const link of documents.flatMap((document) =>
-            Array.from(document?.querySelectorAll('a[href]') ?? []),
+            Array.from(document.querySelectorAll('a[href]')),
         )) {
             const uri = POSITION_URI.exec(link.getAttribute('href') ?? '')?.[0];
             if (!uri) continue;
@@ -100,11 +99,10 @@ export function openKf8(
     return {
         presentation: book.dir === 'rtl' ? { direction: 'rtl' } : undefined,
         toc: convertToc(book.toc, convertHref),
-        chapters: book.sections.flatMap((section, index) =>
-            section.createDocument
-                ? [{ path: getSectionPath(index), loadHtml: () => loadSection(index) }]
-                : [],
-        ),
+        chapters: book.sections.map((_section, index) => ({
+            path: getSectionPath(index),
+            loadHtml: () => loadSection(index),
+        })),
         async loadResource(path) {
             if (path.startsWith('embed-'))
                 return new Blob([await mobi.loadResource(getResourceNumber(path) - 1)]);

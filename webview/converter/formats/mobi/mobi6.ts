@@ -8,8 +8,8 @@ const MAX_BLANK_SECTION_SIZE = 512;
 /** Page breaks at either end of the text, and doubled ones, leave blank sections. */
 async function listContentSections(book: MobiBook): Promise<number[]> {
     const indexes: number[] = [];
-    for (const [index, { size = 0, createDocument }] of book.sections.entries()) {
-        const body = size <= MAX_BLANK_SECTION_SIZE ? (await createDocument?.())?.body : undefined;
+    for (const [index, { size, createDocument }] of book.sections.entries()) {
+        const body = size <= MAX_BLANK_SECTION_SIZE ? (await createDocument()).body : undefined;
         if (!body || body.textContent.trim() || body.querySelector('img')) indexes.push(index);
     }
     return indexes;
@@ -25,6 +25,13 @@ function convertSpacing(block: HTMLElement): void {
     block.removeAttribute('height');
 }
 
+/** Makes each image's record number, which starts at 1, its resource path. */
+export function rewriteImageRecords(document: Document): void {
+    for (const image of document.querySelectorAll('img[recindex]')) {
+        image.setAttribute('src', String(Number(image.getAttribute('recindex'))));
+    }
+}
+
 /** MOBI 6 is one HTML text, whose links are byte offsets and whose images are record numbers. */
 export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<SourceBook, 'metadata'>> {
     const sectionIndexes = await listContentSections(book);
@@ -36,14 +43,12 @@ export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<Source
     }
 
     async function loadSection(index: number): Promise<Document | string> {
-        const document = await book.sections[index]?.createDocument?.();
+        const document = await book.sections[index]?.createDocument();
         if (!document) return '';
         for (const link of document.querySelectorAll('a[filepos]')) {
             link.setAttribute('href', convertHref(`filepos:${link.getAttribute('filepos')}`));
         }
-        for (const image of document.querySelectorAll('img[recindex]')) {
-            image.setAttribute('src', String(Number(image.getAttribute('recindex'))));
-        }
+        rewriteImageRecords(document);
         document.querySelectorAll<HTMLElement>('p, div, blockquote').forEach(convertSpacing);
         return document;
     }
