@@ -57,12 +57,11 @@ function inflateEntry(file: ZipObject): Promise<Bytes> {
     });
 }
 
-/** Returns null for a ZIP that needs 7-Zip: another compression method, or an entry to stream. */
+/** Returns null for a ZIP that needs 7-Zip: another method, an odd header or an entry to stream. */
 export async function openJszipReader(bytes: Bytes): Promise<ArchiveReader | null> {
     const zip = await loadZip(bytes).catch((error: Error) => {
         if (/Encrypted zip/.test(error.message)) throw createProtectedArchiveError();
-        if (/compression .* unknown/s.test(error.message)) return null;
-        throw new AppError('fileDamaged', error.message);
+        return null;
     });
     if (!zip) return null;
 

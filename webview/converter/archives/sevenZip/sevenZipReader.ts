@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { StoredFile } from '../../files/storedFile';
 import { fromByteString, toByteString } from '../../formats/reflowable/byteString';
 import { normalizeEntryPath, type ArchiveReader } from '../archive';
@@ -35,7 +36,10 @@ async function listItems(process: SevenZipProcess): Promise<ListedItem[]> {
             assertWithinLimit('listingSize', output.length, MAX_LISTING_SIZE);
         }
     } catch (error) {
-        throw output.includes('\nEnter password') ? createProtectedArchiveError() : error;
+        if (output.includes('\nEnter password')) throw createProtectedArchiveError();
+        if (/\n(Missing volume|Multivolume = \+)/.test(output))
+            throw new AppError('formatUnsupported', 'the archive is one of several volumes');
+        throw error;
     }
 
     const items = parseListing(output).filter((item) => !item.isDirectory);
