@@ -1,9 +1,12 @@
+import JSZip from 'jszip';
 import mammoth from 'mammoth';
 import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { openOfficePackage } from '../reflowable/officePackage';
+import { rewriteUnreadMarkup } from './unreadMarkup';
+import type { Bytes } from '../../files/loadBytes';
 import type { OpenBook } from '../../sourceBook';
 
 const STYLE_MAP = [
@@ -15,6 +18,25 @@ const STYLE_MAP = [
     "r[style-name='Emphasis'] => em",
     'u => u',
 ];
+
+const TEXT_PART_PATTERN = /^word\/(document\d*|footnotes|endnotes)\.xml$/;
+
+/** Returns the file with its text parts rewritten. mammoth accepts only a whole file. */
+async function rewriteTextParts(bytes: Bytes): Promise<ArrayBuffer> {
+    const zip = await JSZip.loadAsync(bytes);
+    let isChanged = false;
+    for (const part of zip.file(TEXT_PART_PATTERN)) {
+        const xml = new TextDecoder().decode(await part.async('uint8array'));
+        const rewrittenXml = rewriteUnreadMarkup(xml);
+        if (rewrittenXml === xml) continue;
+        zip.file(part.name, new TextEncoder().encode(rewrittenXml), { compression: 'STORE' });
+        isChanged = true;
+    }
+    // The other parts are deflated already, and are copied as they are.
+    return isChanged
+        ? zip.generateAsync({ type: 'arraybuffer', compression: 'DEFLATE' })
+        : bytes.buffer;
+}
 
 function markFootnotes(document: Document): Document {
     for (const link of document.querySelectorAll('a[id^="footnote-ref-"], a[id^="endnote-ref-"]')) {
@@ -37,9 +59,11 @@ export const openBook: OpenBook = async (context) => {
         );
         return { src };
     });
-    const { buffer } = await context.file.readAll(MAX_ILLUSTRATED_FILE_SIZE);
+    const arrayBuffer = await rewriteTextParts(
+        await context.file.readAll(MAX_ILLUSTRATED_FILE_SIZE),
+    );
     const { value: html } = await mammoth.convertToHtml(
-        { arrayBuffer: buffer },
+        { arrayBuffer },
         { styleMap: STYLE_MAP, includeEmbeddedStyleMap: false, convertImage },
     );
     return createDocumentBook(metadata, markFootnotes(parseHtml(html)), {

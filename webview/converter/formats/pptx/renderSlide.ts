@@ -74,10 +74,10 @@ async function renderSpeakerNotes(
 ): Promise<string> {
     const path = relationships.find(({ type }) => type === 'notesSlide')?.target;
     if (!officePackage.hasPart(path)) return '';
-    const shape = (await officePackage.readXml(path))
-        .querySelector('ph[type="body"]')
-        ?.closest('sp');
-    const html = shape ? renderParagraphs(shape, []) : '';
+    const html = Array.from((await officePackage.readXml(path)).querySelectorAll('sp'))
+        .filter((shape) => !shape.querySelector(FOOTER_PLACEHOLDER))
+        .map((shape) => renderParagraphs(shape, []))
+        .join('');
     return html && `<hr><blockquote>${html}</blockquote>`;
 }
 
