@@ -32,6 +32,8 @@ export interface SourceChapter {
     /** Used where the contents has no entry for the chapter. */
     readonly label?: string;
     readonly viewport?: { readonly width: number; readonly height: number };
+    /** The HTML is the module's own tags around escaped text, so it skips the slow sanitizer. */
+    readonly isEscapedText?: boolean;
     /** Returns untrusted HTML, as a document or its source. `data:` URLs are accepted for images. */
     loadHtml(): Promise<Document | string>;
 }

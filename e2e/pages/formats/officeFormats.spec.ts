@@ -37,6 +37,15 @@ test('finds the chapters of a DOCX file that has no heading styles', async ({ co
     expect(content.toc.map(({ label }) => label)).toEqual(['Chapter 1', 'Chapter 2']);
 });
 
+test('keeps the text of a DOCX field and the base of ruby', async ({ convertFile }) => {
+    const bodyXml = `<w:p><w:fldSimple w:instr="SEQ"><w:r><w:t>1</w:t></w:r></w:fldSimple><w:r><w:ruby>
+        <w:rt><w:r><w:t>うみ</w:t></w:r></w:rt><w:rubyBase><w:r><w:t>海</w:t></w:r></w:rubyBase></w:ruby></w:r></w:p>`;
+
+    const { text } = await convertFile(buildDocx({ bodyXml }), 'report.docx');
+
+    expect(text.trim()).toBe('1海');
+});
+
 test('refuses a DOCX file with malformed XML as damaged', async ({ convertFile }) => {
     await expect(
         convertFile(buildDocx({ bodyXml: '<w:p><' }), 'report.docx'),
@@ -54,6 +63,19 @@ test('makes a chapter of each visible sheet', async ({ convertFile }) => {
     const { content } = await convertFile(bytes, 'budget.xlsx');
 
     expect(content.chapters.map(({ label }) => label)).toEqual(['Income', 'Costs']);
+});
+
+test('continues a long sheet in a second chapter, with one contents entry', async ({
+    convertFile,
+}) => {
+    const values = Array.from({ length: 20_001 }, (_, index) => index);
+    const rowsXml = values.map((value) => `<row><c><v>${value}</v></c></row>`).join('');
+
+    const { content, text } = await convertFile(buildXlsx([{ name: 'Log', rowsXml }]), 'log.xlsx');
+
+    expect(content.chapters).toHaveLength(2);
+    expect(content.toc.map(({ label }) => label)).toEqual(['Log']);
+    expect(text).toBe(`Log\n${values.join('\n')}\n`);
 });
 
 test('makes a chapter of each slide, in show order and title first', async ({ convertFile }) => {

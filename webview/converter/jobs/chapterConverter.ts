@@ -78,7 +78,7 @@ export function createChapterConverter({
                 : null,
         };
 
-        sanitizeBody(body);
+        if (!source.isEscapedText) sanitizeBody(body);
         rewriteLinks(body, { chapterPath: source.path, findChapterIndex });
         const styledElements = await applyStyles(chapter, sheets, createCssContext(source.path));
         await rewriteImages(

@@ -18,6 +18,8 @@ export interface OfficePackage {
     readonly mainPath: string;
     readonly metadata: BookMetadata;
     hasPart(path: string | undefined): path is string;
+    /** Returns 0 if the part is absent. */
+    getPartSize(path: string): number;
     readText(path: string): Promise<string>;
     readXml(path: string): Promise<Element>;
     readRelationships(path: string): Promise<Relationship[]>;
@@ -97,5 +99,14 @@ export async function openOfficePackage(
     if (!mainPath) throw new AppError('fileDamaged', 'The package has no officeDocument part');
     const corePath = relationships.find(({ type }) => type === 'core-properties')?.target;
     const metadata = hasPart(corePath) ? parseCoreProperties(await readXml(corePath)) : {};
-    return { mainPath, metadata, hasPart, readText, readXml, readRelationships, loadResource };
+    return {
+        mainPath,
+        metadata,
+        hasPart,
+        getPartSize: (path) => findEntry(path)?.size ?? 0,
+        readText,
+        readXml,
+        readRelationships,
+        loadResource,
+    };
 }

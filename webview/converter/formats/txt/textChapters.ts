@@ -86,6 +86,7 @@ export function createTextChapters(text: string): SourceChapter[] {
 
     return groupChapters(paragraphs, levels).map((blocks, index) => ({
         path: `chapter-${index}.html`,
+        isEscapedText: true,
         loadHtml: async () => blocks.map((block) => renderBlock(block, renderLine)).join(''),
     }));
 }

@@ -1,19 +1,16 @@
 import { AppError } from '@/domain/errors';
-import { escapeHtml } from '../reflowable/escapeHtml';
 import { MAX_SHEET_PART_SIZE } from '../reflowable/limits';
 import { memoize } from '../reflowable/memoize';
 import { getRelationshipId, openOfficePackage } from '../reflowable/officePackage';
 import { parseCellFormats } from './cellFormats';
-import { isTrue, parseSharedStrings, parseSheet } from './parseSheet';
-import { renderSheet } from './renderSheet';
+import { isTrue, parseSharedStrings } from './parseSheet';
+import { createSheetChapters } from './sheetChapters';
 import type { OpenBook, SourceChapter } from '../../sourceBook';
 import type { Workbook } from './parseSheet';
 
 export const openBook: OpenBook = async (context) => {
-    const { mainPath, metadata, readText, readXml, readRelationships } = await openOfficePackage(
-        context,
-        MAX_SHEET_PART_SIZE,
-    );
+    const officePackage = await openOfficePackage(context, MAX_SHEET_PART_SIZE);
+    const { mainPath, metadata, readText, readXml, readRelationships } = officePackage;
     const root = await readXml(mainPath);
     const relationships = await readRelationships(mainPath);
 
@@ -31,16 +28,13 @@ export const openBook: OpenBook = async (context) => {
     const visibleSheets = root.querySelectorAll(
         'sheets > sheet:not([state="hidden"], [state="veryHidden"])',
     );
-    const chapters = Array.from(visibleSheets).flatMap((sheet, index): SourceChapter[] => {
+    const chapters: SourceChapter[] = [];
+    for (const sheet of visibleSheets) {
         const path = relationships.find(({ id }) => id === getRelationshipId(sheet, 'id'))?.target;
-        if (!path) return [];
+        if (!path) continue;
         const label = sheet.getAttribute('name') ?? '';
-        const loadHtml = async () => {
-            const xml = await readText(path);
-            return `<h2>${escapeHtml(label)}</h2>${renderSheet(parseSheet(xml, await loadWorkbook()))}`;
-        };
-        return [{ path: `sheet-${index}.html`, label, loadHtml }];
-    });
+        chapters.push(...(await createSheetChapters(officePackage, { path, label }, loadWorkbook)));
+    }
     if (chapters.length === 0) throw new AppError('fileDamaged', `${mainPath} lists no sheet`);
     return { metadata, chapters, toc: [] };
 };

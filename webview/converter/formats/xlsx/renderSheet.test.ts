@@ -12,7 +12,7 @@ function buildRow(rowNumber: number, values: Record<string, string>, attributes 
 
 function render(sheetXml: string): string {
     const workbook = { sharedStrings: [], cellFormats: [], isDate1904: false };
-    return renderSheet(parseSheet(`<worksheet>${sheetXml}</worksheet>`, workbook));
+    return renderSheet(parseSheet(`<worksheet>${sheetXml}</worksheet>`, workbook), 1).join('');
 }
 
 test.each([

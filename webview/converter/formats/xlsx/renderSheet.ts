@@ -1,6 +1,4 @@
-import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { escapeHtml } from '../reflowable/escapeHtml';
-import { MAX_CELL_COUNT } from '../reflowable/limits';
 import type { Cell, Sheet } from './parseSheet';
 
 /** A phone shows about this many columns. Each row of a wider sheet becomes a list of fields. */
@@ -13,8 +11,12 @@ function renderText(cell: Cell): string {
     return escapeHtml(cell.text).replace(/\r?\n/g, '<br>');
 }
 
-function renderTable(rows: readonly Row[], columnIndexes: readonly number[], sheet: Sheet): string {
-    const renderedRows = rows.map(([rowNumber, cells]) => {
+function renderTableRows(
+    rows: readonly Row[],
+    columnIndexes: readonly number[],
+    sheet: Sheet,
+): string[] {
+    return rows.map(([rowNumber, cells]) => {
         let html = '';
         let mergeEnd = 0;
         for (const columnIndex of columnIndexes) {
@@ -31,7 +33,6 @@ function renderTable(rows: readonly Row[], columnIndexes: readonly number[], she
         }
         return `<tr>${html}</tr>`;
     });
-    return `<table>${renderedRows.join('')}</table>`;
 }
 
 function formatColumnName(columnIndex: number): string {
@@ -41,7 +42,7 @@ function formatColumnName(columnIndex: number): string {
 }
 
 /** Labels each value with its column's header: the first row that fills most columns, if it is text. */
-function renderRecords(rows: readonly Row[], columnCount: number): string {
+function renderRecords(rows: readonly Row[], columnCount: number): string[] {
     const headerIndex = rows.findIndex(([, cells]) => cells.length > columnCount / 2);
     const headerCells = rows[headerIndex]?.[1] ?? [];
     const hasHeader =
@@ -52,30 +53,34 @@ function renderRecords(rows: readonly Row[], columnCount: number): string {
         hasHeader ? headerCells.map((cell) => [cell.columnIndex, renderText(cell)]) : [],
     );
 
-    return rows
-        .map(([, cells], index) => {
-            if (cells.length === 1 || (hasHeader && index <= headerIndex)) {
-                return `<p>${cells.map(renderText).join(' · ')}</p>`;
-            }
-            const fields = cells.map(
-                (cell) =>
-                    `<b>${labels.get(cell.columnIndex) ?? formatColumnName(cell.columnIndex)}:</b> ${renderText(cell)}`,
-            );
-            return `<p>${fields.join('<br>')}</p>`;
-        })
-        .join('<hr>');
+    return rows.map(([, cells], index) => {
+        if (cells.length === 1 || (hasHeader && index <= headerIndex)) {
+            return `<p>${cells.map(renderText).join(' · ')}</p>`;
+        }
+        const fields = cells.map(
+            (cell) =>
+                `<b>${labels.get(cell.columnIndex) ?? formatColumnName(cell.columnIndex)}:</b> ${renderText(cell)}`,
+        );
+        return `<p>${fields.join('<br>')}</p>`;
+    });
 }
 
-/** Renders the sheet without its empty rows and columns. */
-export function renderSheet(sheet: Sheet): string {
+/** Renders the sheet, without its empty rows and columns, in up to `partCount` equal parts. */
+export function renderSheet(sheet: Sheet, partCount: number): string[] {
     const rows = [...sheet.rows];
-    const cells = rows.flatMap(([, rowCells]) => rowCells);
-    assertSizeLimit('Cells of the sheet', cells.length, MAX_CELL_COUNT);
-    if (cells.length === 0) return '';
-    const columnIndexes = [...new Set(cells.map((cell) => cell.columnIndex))].sort(
-        (first, second) => first - second,
-    );
-    return columnIndexes.length <= MAX_TABLE_COLUMN_COUNT
-        ? renderTable(rows, columnIndexes, sheet)
+    const columnIndexes = [
+        ...new Set(rows.flatMap(([, cells]) => cells.map((cell) => cell.columnIndex))),
+    ].sort((first, second) => first - second);
+    const isTable = columnIndexes.length <= MAX_TABLE_COLUMN_COUNT;
+    const renderedRows = isTable
+        ? renderTableRows(rows, columnIndexes, sheet)
         : renderRecords(rows, columnIndexes.length);
+
+    const length = Math.min(partCount, rows.length);
+    const getFirstRowIndex = (partIndex: number): number =>
+        Math.ceil((partIndex * rows.length) / length);
+    return Array.from({ length }, (_, index) => {
+        const partRows = renderedRows.slice(getFirstRowIndex(index), getFirstRowIndex(index + 1));
+        return isTable ? `<table>${partRows.join('')}</table>` : partRows.join('<hr>');
+    });
 }
