@@ -42,22 +42,25 @@ interface Reanchoring {
     readonly bookId: string;
     readonly chapters: readonly ChapterText[];
     readonly anchorer: TextAnchorer;
+    readonly isNewVersion: boolean;
 }
 
-async function reanchorHighlights({ transaction, bookId, chapters, anchorer }: Reanchoring) {
+async function reanchorHighlights(reanchoring: Reanchoring): Promise<void> {
+    const { transaction, bookId, chapters, anchorer, isNewVersion } = reanchoring;
     for (const highlight of await listHighlights(transaction, bookId)) {
         const { start } = highlight.range;
         const range = anchorer.findRange({ ...highlight, locator: start });
         const isDetached = range === null;
         const hasMoved = range !== null && compareLocators(range.start, start) !== 0;
-        if (!hasMoved && isDetached === highlight.isDetached) continue;
+        if (!isNewVersion && !hasMoved && isDetached === highlight.isDetached) continue;
         const anchor = range && { range, chapterLabel: chapters[range.start.chapterIndex]?.label };
         const changes = { ...anchor, isDetached };
         await updateHighlight(transaction, highlight.id, changes, advanceModifiedAt(highlight));
     }
 }
 
-async function reanchorBookmarks({ transaction, bookId, chapters, anchorer }: Reanchoring) {
+async function reanchorBookmarks(reanchoring: Reanchoring): Promise<void> {
+    const { transaction, bookId, chapters, anchorer, isNewVersion } = reanchoring;
     for (const bookmark of await listBookmarks(transaction, bookId)) {
         const hasQuote = Boolean(bookmark.quote?.exact);
         const locator = hasQuote
@@ -65,21 +68,19 @@ async function reanchorBookmarks({ transaction, bookId, chapters, anchorer }: Re
             : anchorer.estimateLocator(bookmark);
         const isDetached = locator === null;
         const hasMoved = locator !== null && compareLocators(locator, bookmark.locator) !== 0;
-        if (!hasMoved && isDetached === bookmark.isDetached) continue;
+        if (!isNewVersion && !hasMoved && isDetached === bookmark.isDetached) continue;
         const anchor = locator && { locator, chapterLabel: chapters[locator.chapterIndex]?.label };
         const changes = { ...anchor, isDetached };
         await updateBookmark(transaction, bookmark.id, changes, advanceModifiedAt(bookmark));
     }
 }
 
-async function reanchorPosition(
-    { transaction, bookId, chapters, anchorer }: Reanchoring,
-    hasLengthChanged: boolean,
-) {
+async function reanchorPosition(reanchoring: Reanchoring): Promise<void> {
+    const { transaction, bookId, chapters, anchorer, isNewVersion } = reanchoring;
     const position = await findPosition(transaction, bookId);
     if (!position) return;
     const locator = anchorer.findPassage(position) ?? anchorer.estimateLocator(position);
-    if (!hasLengthChanged && compareLocators(locator, position.locator) === 0) return;
+    if (!isNewVersion && compareLocators(locator, position.locator) === 0) return;
     await savePosition(transaction, {
         ...position,
         ...describeLocator(chapters, locator),
@@ -89,18 +90,20 @@ async function reanchorPosition(
 
 /**
  * Moves the book's position and marks to their quotes in `chapters`, and detaches the marks whose
- * text is gone. A row that is still right is not written. `hasLengthChanged` recalculates progress.
+ * text is gone. A row that is still right is written only if `isNewVersion`, so that its progress is
+ * recalculated and its record names the new file.
  */
 export async function reanchorMarks(
     transaction: SqlExecutor,
     { id: bookId, format }: Pick<Book, 'id' | 'format'>,
     chapters: readonly ChapterText[],
-    { hasLengthChanged = false } = {},
+    { isNewVersion = false } = {},
 ): Promise<void> {
-    const reanchoring = { transaction, bookId, chapters, anchorer: createTextAnchorer(chapters) };
+    const anchorer = createTextAnchorer(chapters);
+    const reanchoring = { transaction, bookId, chapters, anchorer, isNewVersion };
     await reanchorHighlights(reanchoring);
     // A page keeps its number whatever text is extracted from it.
     if (isPageFormat(format)) return;
     await reanchorBookmarks(reanchoring);
-    await reanchorPosition(reanchoring, hasLengthChanged);
+    await reanchorPosition(reanchoring);
 }

@@ -145,7 +145,7 @@ export async function updateWork(
                 newChapterCount: previous.newChapterCount + newChapterCount,
             });
             await reanchorMarks(transaction, { id: book.id, format }, chapters, {
-                hasLengthChanged: true,
+                isNewVersion: true,
             });
             const wasFullyRead =
                 previous.finishedAt !== null || previous.progressPct >= FINISHED_PROGRESS_PCT;

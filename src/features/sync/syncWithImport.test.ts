@@ -9,7 +9,11 @@ import {
     startImporter,
     waitForQuestion,
 } from '@dev/testing/testImporter';
-import { listHighlights } from '@/database/highlightRepository';
+import { listBookmarks } from '@/database/bookmarkRepository';
+import { listHighlights, updateHighlight } from '@/database/highlightRepository';
+import { readBackup } from '@/features/backup/readBackup';
+import { restoreBackup } from '@/features/backup/restoreBackup';
+import { writeBackup } from '@/features/backup/writeBackup';
 import { setFinished } from '@/features/library/editBooks';
 
 const CHAPTERS = [
@@ -107,3 +111,47 @@ test.each([
         expect(books.map((book) => book.finishedAt !== null)).toEqual([isFinished, isFinished]);
     },
 );
+
+test('a device without the file lists the marks of an updated work as found', async () => {
+    const { phone, tablet, importOn, syncBoth } = await createTestContext();
+    await markWords(phone, await importOn(phone, buildWork(1)), 'the shallows');
+    await syncBoth();
+    await importOn(phone, buildWork(2));
+
+    await syncBoth();
+
+    expect(await listHighlights(tablet.libraryDatabase)).toMatchObject([{ isDetached: false }]);
+    expect(await listBookmarks(tablet.libraryDatabase)).toMatchObject([{ isDetached: false }]);
+});
+
+test('a highlight that arrives as not found is painted where this file has its words', async () => {
+    const { phone, tablet, importOn, syncBoth } = await createTestContext();
+    await markWords(phone, await importOn(phone, buildWork(1)), 'the shallows');
+    await syncBoth();
+    const [highlight] = await listHighlights(tablet.libraryDatabase);
+    const changes = { note: 'Low water', isDetached: true };
+    await updateHighlight(tablet.libraryDatabase, highlight!.id, changes, tablet.clock.now());
+
+    await syncBoth();
+
+    expect(await listHighlights(phone.libraryDatabase)).toMatchObject([
+        { note: 'Low water', isDetached: false },
+    ]);
+});
+
+test('a backup made after an update in place restores the marks onto the new version', async () => {
+    const { phone, tablet, importOn } = await createTestContext();
+    await markWords(phone, await importOn(phone, buildWork(1)), 'the shallows');
+    await writeBackup(phone, 'first');
+    await importOn(phone, buildWork(2));
+    await writeBackup(phone, 'second');
+    await restoreBackup(tablet, await readBackup(phone, 'second'));
+
+    const bookId = await importOn(tablet, buildWork(2));
+
+    const { locator } = await getBook(tablet, bookId);
+    expect(await readTextAt(tablet, bookId, locator!, 12)).toBe('the shallows');
+    expect(await listHighlights(tablet.libraryDatabase)).toMatchObject([
+        { range: { start: locator }, isDetached: false },
+    ]);
+});

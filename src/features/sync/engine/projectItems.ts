@@ -53,11 +53,14 @@ function addressesOtherFile({ record, book }: BookChild): boolean {
     return record.data?.fileHash !== book.fileHash;
 }
 
+/** A device without the file detaches a mark that it cannot check, so a detached mark is checked too. */
 async function flagUnanchored(
     transaction: SqlExecutor,
     children: readonly BookChild[],
 ): Promise<void> {
-    const ids = children.filter(addressesOtherFile).map(({ record }) => getRecordId(record));
+    const ids = children
+        .filter((child) => addressesOtherFile(child) || child.record.data?.isDetached === 1)
+        .map(({ record }) => getRecordId(record));
     await updateRecordFlags(transaction, ids, { needsAnchor: true });
 }
 
