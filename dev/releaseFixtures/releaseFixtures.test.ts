@@ -8,7 +8,7 @@ import { runSync } from '@/features/sync/engine/runSync';
 import { FakeSyncStore } from '../FakeSyncStore';
 import { createWasmSqlConnection } from '../standIns/wasmSqlConnection';
 import { readLibrarySnapshot } from '../testing/syncDevice';
-import { listLiveBooks } from '../testing/syncPair';
+import { listLiveBooks } from '../testing/testBooks';
 import { createTestCore } from '../testing/testCore';
 import { importDatabase } from './databaseFiles';
 import { readSessionTitles } from './fillSampleLibrary';

@@ -1,15 +1,9 @@
 import { runSync } from '@/features/sync/engine/runSync';
-import type { Core } from '@/core/core';
-import { selectBooks } from '@/database/bookRepository';
-import type { Book, BookRecord } from '@/domain/book';
+import type { BookRecord } from '@/domain/book';
 import { FakeSyncStore } from '../FakeSyncStore';
 import { SHARED_FILE_HASH } from './syncDevice';
 import { addTestBook } from './testBooks';
 import { createTestCore } from './testCore';
-
-export function listLiveBooks(core: Core): Promise<Book[]> {
-    return selectBooks(core.libraryDatabase, 'WHERE deletedAt IS NULL ORDER BY title');
-}
 
 /** Two empty devices on one cloud account. For Jest only. */
 export async function createDevicePair() {

@@ -1,9 +1,9 @@
 import type { Core } from '@/core/core';
-import { insertBook } from '@/database/bookRepository';
+import { insertBook, selectBooks } from '@/database/bookRepository';
 import { insertChapters } from '@/database/chapterRepository';
 import { completeContent, insertContent } from '@/database/contentRepository';
 import { insertTextChunks } from '@/database/textChunkRepository';
-import type { BookRecord } from '@/domain/book';
+import { type Book, type BookRecord } from '@/domain/book';
 import { TARGET_CHUNK_LENGTH, type TextChunk } from '@/domain/content';
 import { getBookFilePath } from '@/domain/storagePaths';
 
@@ -52,6 +52,10 @@ export async function addTestBook(
     } satisfies BookRecord;
     await insertBook(core.libraryDatabase, book);
     return book as TestBook;
+}
+
+export function listLiveBooks(core: Core): Promise<Book[]> {
+    return selectBooks(core.libraryDatabase, 'WHERE deletedAt IS NULL ORDER BY title, isCopy');
 }
 
 function splitIntoChunks(chapterTexts: readonly string[]): TextChunk[] {

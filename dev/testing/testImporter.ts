@@ -1,5 +1,5 @@
 import type { Core } from '@/core/core';
-import { findBook, selectBooks } from '@/database/bookRepository';
+import { findBook } from '@/database/bookRepository';
 import { insertBookmark } from '@/database/bookmarkRepository';
 import { insertHighlight } from '@/database/highlightRepository';
 import { listContentIds } from '@/database/importRepository';
@@ -12,6 +12,7 @@ import { createImporter } from '@/features/import/createImporter';
 import type { Importer, ImportQuestion, ImportRequest } from '@/features/import/importer';
 import { describeLocator, readBookText } from '@/features/import/reanchorMarks';
 import { createFakeConverter, type ConversionHook, type FakeFile } from './fakeConverter';
+import { listLiveBooks } from './testBooks';
 
 /** Launches an importer on `core`. A second call on the same core is a restart of the app. */
 export async function startImporter(
@@ -41,10 +42,6 @@ export async function getBook(core: Core, bookId: string): Promise<Book & { cont
     return { ...book, contentId: book.contentId ?? '' };
 }
 
-export function listBooks(core: Core): Promise<Book[]> {
-    return selectBooks(core.libraryDatabase, 'WHERE deletedAt IS NULL ORDER BY title, isCopy');
-}
-
 /** Returns the id of the book, without waiting for its conversion. */
 export async function importBook(core: Core, importer: Importer, file: FakeFile): Promise<string> {
     const outcome = await importer.importFile(await createRequest(core, file));
@@ -66,7 +63,7 @@ export function waitForQuestion(importer: Importer): Promise<ImportQuestion> {
 
 /** Returns the files and converted output that no book refers to. */
 export async function listOrphans(core: Core): Promise<string[]> {
-    const contentIds = (await listBooks(core)).flatMap((book) => book.contentId ?? []);
+    const contentIds = (await listLiveBooks(core)).flatMap((book) => book.contentId ?? []);
     const names = await listContentIds(core.contentDatabase);
     for (const directory of Object.values(STORAGE_DIRECTORIES)) {
         const children = await core.files.listDirectory(directory);

@@ -77,6 +77,14 @@ export async function findLastOpenedBook(executor: SqlExecutor): Promise<Book | 
     return book ?? null;
 }
 
+/** Returns the books that have, or once had, a highlight or a bookmark. */
+export function listMarkedBooks(executor: SqlExecutor): Promise<Book[]> {
+    return selectBooks(
+        executor,
+        'WHERE deletedAt IS NULL AND id IN (SELECT bookId FROM highlights UNION SELECT bookId FROM bookmarks)',
+    );
+}
+
 /** Includes deleted books. */
 export function listBooksByIds(executor: SqlExecutor, bookIds: readonly string[]): Promise<Book[]> {
     return selectBooks(executor, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(bookIds)]);

@@ -9,8 +9,8 @@ export const FONT_FAMILIES = [
 ] as const;
 export type FontFamily = (typeof FONT_FAMILIES)[number];
 
-export const READER_THEMES = ['light', 'sepia', 'dark', 'black'] as const;
-export type ReaderThemeName = (typeof READER_THEMES)[number];
+export const READER_THEME_NAMES = ['light', 'sepia', 'dark', 'black'] as const;
+export type ReaderThemeName = (typeof READER_THEME_NAMES)[number];
 
 export const FONT_SIZE_RANGE = { min: 12, max: 32 } as const;
 export const LINE_SPACING_RANGE = { min: 1, max: 2 } as const;
@@ -19,7 +19,7 @@ export const appearanceSchema = z.object({
     fontFamily: z.enum(FONT_FAMILIES),
     fontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max),
     lineSpacing: z.number().min(LINE_SPACING_RANGE.min).max(LINE_SPACING_RANGE.max),
-    theme: z.enum(READER_THEMES),
+    theme: z.enum(READER_THEME_NAMES),
     /** Percent. Null follows the system. */
     brightness: z.int().min(0).max(100).nullable(),
     layout: z.enum(['paged', 'scroll']),

@@ -1,6 +1,6 @@
 import type { Core } from '@/core/core';
 import { listBookmarks } from '@/database/bookmarkRepository';
-import { selectBooks } from '@/database/bookRepository';
+import { listMarkedBooks } from '@/database/bookRepository';
 import { listHighlights } from '@/database/highlightRepository';
 import type { Book } from '@/domain/book';
 import type { HighlightColor } from '@/domain/marks';
@@ -24,10 +24,7 @@ export interface MarkFilter {
 /** Returns the marks of every book, newest first. */
 export async function listLibraryMarks({ libraryDatabase }: Core): Promise<LibraryMark[]> {
     const [books, highlights, bookmarks] = await Promise.all([
-        selectBooks(
-            libraryDatabase,
-            'WHERE deletedAt IS NULL AND id IN (SELECT bookId FROM highlights UNION SELECT bookId FROM bookmarks)',
-        ),
+        listMarkedBooks(libraryDatabase),
         listHighlights(libraryDatabase),
         listBookmarks(libraryDatabase),
     ]);

@@ -8,8 +8,7 @@ import {
     readLibrarySnapshot,
     SHARED_FILE_HASH,
 } from '@dev/testing/syncDevice';
-import { listLiveBooks } from '@dev/testing/syncPair';
-import { addTestBook } from '@dev/testing/testBooks';
+import { addTestBook, listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import type { Core } from '@/core/core';
 import { deleteHighlight, listHighlights, updateHighlight } from '@/database/highlightRepository';

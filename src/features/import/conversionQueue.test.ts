@@ -1,10 +1,10 @@
 import type { ConversionHook } from '@dev/testing/fakeConverter';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import {
     createRequest,
     getBook,
     importBook,
-    listBooks,
     listOrphans,
     markWords,
     startImporter,
@@ -42,7 +42,7 @@ test('converts an opened book first, then repeats the conversion that it interru
     };
     const importer = await startImporter({ ...core, clock }, afterConversion);
     for (const title of ['A', 'B', 'C']) await importBook(core, importer, { metadata: { title } });
-    const [first, second, opened] = await listBooks(core);
+    const [first, second, opened] = await listLiveBooks(core);
     await started;
 
     await importer.prepareBook(opened!.id);
@@ -120,7 +120,7 @@ test('converts a protected PDF after a restart once the reader has its password'
     pdfPasswords.clear();
     const importer = await startImporter(core);
     await importer.waitUntilIdle();
-    const book = (await listBooks(core))[0]!;
+    const book = (await listLiveBooks(core))[0]!;
     expect(book).toMatchObject({ status: 'ready', searchable: null });
 
     pdfPasswords.set(book.contentId!, 'salt');

@@ -1,9 +1,9 @@
+import { listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import {
     createRequest,
     getBook,
     importBook,
-    listBooks,
     listOrphans,
     markWords,
     startImporter,
@@ -40,7 +40,7 @@ test('takes the title from the file name if the file declares none', async () =>
 
     await importer.importFile(await createRequest(core, {}, 'Field notes.epub'));
 
-    expect(await listBooks(core)).toMatchObject([{ title: 'Field notes' }]);
+    expect(await listLiveBooks(core)).toMatchObject([{ title: 'Field notes' }]);
 });
 
 test('refuses a file over 2 GB', async () => {
@@ -75,7 +75,7 @@ test.each(['formatUnsupported', 'drmProtected', 'archiveProtected'] as const)(
         );
 
         expect(outcome).toEqual({ kind: 'failed', errorCode });
-        expect([...(await listBooks(core)), ...(await listOrphans(core))]).toEqual([]);
+        expect([...(await listLiveBooks(core)), ...(await listOrphans(core))]).toEqual([]);
     },
 );
 
@@ -86,7 +86,9 @@ test('keeps a corrupt file as one failed book, however often it is imported', as
     await importer.importFile(request);
     await importer.importFile(request);
 
-    expect(await listBooks(core)).toMatchObject([{ status: 'failed', errorCode: 'fileDamaged' }]);
+    expect(await listLiveBooks(core)).toMatchObject([
+        { status: 'failed', errorCode: 'fileDamaged' },
+    ]);
 });
 
 test('never keeps a corrupt download as a book', async () => {
@@ -95,7 +97,7 @@ test('never keeps a corrupt download as a book', async () => {
 
     await importer.importFile({ ...request, sourceUrl: 'https://example.org/works/1' });
 
-    expect(await listBooks(core)).toEqual([]);
+    expect(await listLiveBooks(core)).toEqual([]);
 });
 
 test('retries a book whose conversion failed', async () => {
@@ -110,7 +112,7 @@ test('retries a book whose conversion failed', async () => {
     await importer.retryImport(bookId);
     await importer.waitUntilIdle();
 
-    expect(await listBooks(core)).toMatchObject([
+    expect(await listLiveBooks(core)).toMatchObject([
         { id: bookId, status: 'ready', searchable: true },
     ]);
     expect(await listOrphans(core)).toEqual([]);
@@ -129,7 +131,7 @@ test.each([
         (await waitForQuestion(importer)).answer({ isAccepted });
         await batch;
 
-        expect(await listBooks(core)).toMatchObject(expectedBooks);
+        expect(await listLiveBooks(core)).toMatchObject(expectedBooks);
     },
 );
 
@@ -141,7 +143,7 @@ test('imports other files while a question is open', async () => {
 
     await importBook(core, importer, { metadata: { title: 'Tide' } });
 
-    expect(await listBooks(core)).toHaveLength(2);
+    expect(await listLiveBooks(core)).toHaveLength(2);
 });
 
 test('marks a book as missing at launch if its file is gone', async () => {
@@ -185,6 +187,8 @@ test('imports the sound entries of an archive that has a damaged one', async () 
     const outcomes = await importer.importArchiveEntries(importId, Object.keys(entries));
 
     expect(outcomes).toMatchObject([{ errorCode: 'fileDamaged' }, { kind: 'imported' }]);
-    expect(await listBooks(core)).toMatchObject([{ sourceArchivePath: 'all.zip/sea/salt.epub' }]);
+    expect(await listLiveBooks(core)).toMatchObject([
+        { sourceArchivePath: 'all.zip/sea/salt.epub' },
+    ]);
     expect(await listOrphans(core)).toEqual([]);
 });

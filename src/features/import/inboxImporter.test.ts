@@ -1,6 +1,7 @@
 import type { FakeFile } from '@dev/testing/fakeConverter';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
-import { createRequest, listBooks, startImporter } from '@dev/testing/testImporter';
+import { createRequest, startImporter } from '@dev/testing/testImporter';
 import { createInboxImporter } from './inboxImporter';
 
 async function createTestContext(file: FakeFile) {
@@ -20,7 +21,7 @@ test('imports an item once when launch and foreground both report it', async () 
 
     await Promise.all([inboxImporter.importNewItems(), inboxImporter.importNewItems()]);
 
-    expect(await listBooks(core)).toHaveLength(1);
+    expect(await listLiveBooks(core)).toHaveLength(1);
     expect(remove).toHaveBeenCalledTimes(1);
 });
 

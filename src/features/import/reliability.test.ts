@@ -1,10 +1,10 @@
 import type { FakeFile } from '@dev/testing/fakeConverter';
 import { createFaultyStorage, type FaultKind } from '@dev/testing/faultyStorage';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import {
     createRequest,
     importBook,
-    listBooks,
     listOrphans,
     markWords,
     readTextAt,
@@ -95,7 +95,7 @@ async function runWithFault(scenario: Scenario, kind: FaultKind, writeIndex: num
     const bookId = await importBook(core, firstImporter, WORK);
     await firstImporter.waitUntilIdle();
     await markWords(core, bookId, WORDS);
-    const book = (await listBooks(core))[0]!;
+    const book = (await listLiveBooks(core))[0]!;
     await scenario.setUp?.(core, book);
     const request = await createRequest(core, scenario.file);
 
@@ -111,7 +111,7 @@ async function runWithFault(scenario: Scenario, kind: FaultKind, writeIndex: num
     await storage.terminate();
 
     await (await startImporter(core)).waitUntilIdle();
-    const books = await listBooks(core);
+    const books = await listLiveBooks(core);
     expect(await listOrphans(core)).toEqual([]);
     for (const storedBook of books.filter(({ status }) => status !== 'missing')) {
         await expectCompleteBook(core, storedBook);

@@ -1,10 +1,10 @@
 import type { FakeFile } from '@dev/testing/fakeConverter';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import {
     createRequest,
     getBook,
     importBook,
-    listBooks,
     listOrphans,
     markWords,
     readTextAt,
@@ -65,7 +65,7 @@ test('leaves one book with its position, marks, tags and statistics after 10 cha
     const outcome = await importVersion(buildWork(writeChapters(12)));
 
     expect(outcome).toEqual({ kind: 'updated', bookId, newChapterCount: 2 });
-    expect(await listBooks(core)).toMatchObject([{ id: bookId, locator, newChapterCount: 2 }]);
+    expect(await listLiveBooks(core)).toMatchObject([{ id: bookId, locator, newChapterCount: 2 }]);
     expect(await listHighlights(database, bookId)).toMatchObject([
         { range: { start: locator }, isDetached: false },
     ]);
@@ -134,7 +134,7 @@ test.each([
         await outcome;
 
         expect(question.kind).toBe('shorterVersion');
-        expect(await listBooks(core)).toMatchObject([{ work: { chapterCount } }]);
+        expect(await listLiveBooks(core)).toMatchObject([{ work: { chapterCount } }]);
         expect(await listOrphans(core)).toEqual([]);
     },
 );
@@ -154,7 +154,7 @@ test('keeps the old version if the new one fails to convert', async () => {
 
     await importVersion({ ...buildWork(writeChapters(12)), conversionError: 'fileDamaged' });
 
-    expect(await listBooks(core)).toEqual([book]);
+    expect(await listLiveBooks(core)).toEqual([book]);
     expect(await listOrphans(core)).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import type { FakeFile } from '@dev/testing/fakeConverter';
-import { createDevicePair, listLiveBooks } from '@dev/testing/syncPair';
+import { createDevicePair } from '@dev/testing/syncPair';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import {
     createRequest,
     getBook,

@@ -26,7 +26,7 @@ export interface Uploads {
     abortAll(): Promise<void>;
 }
 
-function describeOutcome(outcome: ImportOutcome): Partial<Upload> {
+function toUploadResult(outcome: ImportOutcome): Partial<Upload> {
     if (outcome.kind === 'failed')
         return { state: 'failed', message: describeErrorCode(outcome.errorCode) };
     return {
@@ -62,7 +62,7 @@ export function createUploads(
             size,
             source: { path: getTemporaryPath(id) },
         });
-        saveUpload({ ...upload, ...describeOutcome(outcome) });
+        saveUpload({ ...upload, ...toUploadResult(outcome) });
     }
 
     return {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { READER_THEMES, type ReaderThemeName } from '@/domain/appearance';
+import { READER_THEME_NAMES, type ReaderThemeName } from '@/domain/appearance';
 import { READER_COLORS } from '@/domain/readerColors';
 
 interface ThemePickerProps {
@@ -20,7 +20,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
             gap="xxs"
             style={{ marginHorizontal: -4 }}
         >
-            {READER_THEMES.map((theme) => {
+            {READER_THEME_NAMES.map((theme) => {
                 const { page, text } = READER_COLORS[theme];
                 const label = t(`appearance.themes.${theme}`);
                 return (

@@ -4,8 +4,8 @@ import {
     readToPercent,
     SHARED_FILE_HASH,
 } from '@dev/testing/syncDevice';
-import { createDevicePair, createPairWithBook, listLiveBooks } from '@dev/testing/syncPair';
-import { addTestBook } from '@dev/testing/testBooks';
+import { createDevicePair, createPairWithBook } from '@dev/testing/syncPair';
+import { addTestBook, listLiveBooks } from '@dev/testing/testBooks';
 import type { Core } from '@/core/core';
 import { updateBookDetails, updateBookDeviceState } from '@/database/bookRepository';
 import { listHighlights } from '@/database/highlightRepository';

@@ -1,5 +1,6 @@
 import { readToPercent } from '@dev/testing/syncDevice';
-import { createPairWithBook, listLiveBooks } from '@dev/testing/syncPair';
+import { createPairWithBook } from '@dev/testing/syncPair';
+import { listLiveBooks } from '@dev/testing/testBooks';
 import type { Core } from '@/core/core';
 import { updateBookDeviceState } from '@/database/bookRepository';
 import { findRemotePosition } from '../remotePosition';

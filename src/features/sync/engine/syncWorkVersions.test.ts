@@ -1,6 +1,6 @@
 import { addTestHighlight } from '@dev/testing/syncDevice';
-import { createDevicePair, listLiveBooks } from '@dev/testing/syncPair';
-import { addTestBookWithText } from '@dev/testing/testBooks';
+import { createDevicePair } from '@dev/testing/syncPair';
+import { addTestBookWithText, listLiveBooks } from '@dev/testing/testBooks';
 import type { Core } from '@/core/core';
 import { updateBookDetails } from '@/database/bookRepository';
 import { deleteHighlight, listHighlights, updateHighlight } from '@/database/highlightRepository';
