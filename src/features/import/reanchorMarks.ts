@@ -20,11 +20,15 @@ export async function readBookText(
     return summaries.map(({ label }, index) => ({ label, text: texts[index] ?? '' }));
 }
 
+function findNewLabel(chapters: readonly ChapterText[], locator?: Locator | null): string | null {
+    return (locator && chapters[locator.chapterIndex]?.label) || null;
+}
+
 export function describeLocator(chapters: readonly ChapterText[], locator: Locator) {
     const chapterLengths = chapters.map((chapter) => chapter.text.length);
     return {
         locator,
-        chapterLabel: chapters[locator.chapterIndex]?.label || null,
+        chapterLabel: findNewLabel(chapters, locator),
         progressPct: calculateProgressPct(locator, chapterLengths),
     };
 }
@@ -53,8 +57,8 @@ async function reanchorHighlights(reanchoring: Reanchoring): Promise<void> {
         const isDetached = range === null;
         const hasMoved = range !== null && compareLocators(range.start, start) !== 0;
         if (!isNewVersion && !hasMoved && isDetached === highlight.isDetached) continue;
-        const anchor = range && { range, chapterLabel: chapters[range.start.chapterIndex]?.label };
-        const changes = { ...anchor, isDetached };
+        const chapterLabel = findNewLabel(chapters, range?.start) ?? highlight.chapterLabel;
+        const changes = { ...(range && { range }), chapterLabel, isDetached };
         await updateHighlight(transaction, highlight.id, changes, advanceModifiedAt(highlight));
     }
 }
@@ -69,8 +73,8 @@ async function reanchorBookmarks(reanchoring: Reanchoring): Promise<void> {
         const isDetached = locator === null;
         const hasMoved = locator !== null && compareLocators(locator, bookmark.locator) !== 0;
         if (!isNewVersion && !hasMoved && isDetached === bookmark.isDetached) continue;
-        const anchor = locator && { locator, chapterLabel: chapters[locator.chapterIndex]?.label };
-        const changes = { ...anchor, isDetached };
+        const chapterLabel = findNewLabel(chapters, locator) ?? bookmark.chapterLabel;
+        const changes = { ...(locator && { locator }), chapterLabel, isDetached };
         await updateBookmark(transaction, bookmark.id, changes, advanceModifiedAt(bookmark));
     }
 }
