@@ -25,6 +25,8 @@ export interface NodeConverter {
     close(): Promise<void>;
 }
 
+export const CONVERTER_PAGE_URL = pathToFileURL(path.join(PAGES_DIRECTORY, 'converter.html')).href;
+
 const BINDING_NAME = 'postMessageToApp';
 
 /** The flag matches the web view setting that lets the converter page read the app's files. */
@@ -34,8 +36,7 @@ export function launchConverterBrowser(): Promise<Browser> {
 
 /** Passes messages as the phone's web view does: one native binding in, evaluated scripts out. */
 async function connectPage(openTab: OpenTab, page: ConverterPage): Promise<Tab> {
-    const url = pathToFileURL(path.join(PAGES_DIRECTORY, 'converter.html')).href;
-    const tab = await openTab(url, {
+    const tab = await openTab(CONVERTER_PAGE_URL, {
         onBindingCall: page.handleMessage,
         onCrash: page.handleCrash,
     });
