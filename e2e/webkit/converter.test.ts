@@ -56,7 +56,10 @@ async function convertFile(bytes: Uint8Array, fileName: string) {
     const contentId = core.createId();
     const input = { path: getTemporaryPath(contentId), fileName };
     await core.files.write(input.path, bytes);
-    const inspection = await converter.inspectFile({ ...input, coverPath: getCoverPath(contentId) });
+    const inspection = await converter.inspectFile({
+        ...input,
+        coverPath: getCoverPath(contentId),
+    });
     assert.equal(inspection.kind, 'book');
     await converter.convertBook({ ...input, format: inspection.format, contentId });
     return { ...inspection, ...(await readConvertedOutput(core, contentId)) };

@@ -22,7 +22,9 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts WebKitGTK, the nearest engine to the iPhone's, on a virtual display. */
-export async function startWebKit(browserArguments: readonly string[] = []): Promise<WebKitSession> {
+export async function startWebKit(
+    browserArguments: readonly string[] = [],
+): Promise<WebKitSession> {
     const port = await findFreePort();
     const driverProcess = spawn(
         'xvfb-run',
@@ -52,7 +54,11 @@ export async function startWebKit(browserArguments: readonly string[] = []): Pro
             await waitForTimeout(START_RETRY_DELAY_MS);
         }
         const { sessionId } = await request<{ sessionId: string }>('POST', '/session', {
-            capabilities: { alwaysMatch: { 'webkitgtk:browserOptions': { args: ['--automation', ...browserArguments] } } },
+            capabilities: {
+                alwaysMatch: {
+                    'webkitgtk:browserOptions': { args: ['--automation', ...browserArguments] },
+                },
+            },
         });
         return `/session/${sessionId}`;
     }

@@ -20,6 +20,12 @@ test('collapses whitespace and ends each block with one line feed', async ({ con
     );
 });
 
+test('keeps the text inside a tag that has the name of an SVG element', async ({ convertFile }) => {
+    const epub = buildChapter('<text><p><line>Salt road</line></p></text>');
+
+    expect((await convertFile(epub, 'a.epub')).text).toBe('Salt road\n');
+});
+
 test('keeps whitespace that the CSS preserves', async ({ convertFile }) => {
     const epub = buildChapter('<p class="poem">one\n   two</p>', {
         css: '.poem { white-space: pre-wrap }',

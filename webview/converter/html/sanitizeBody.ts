@@ -20,6 +20,14 @@ DOMPurify.setConfig({
     SANITIZE_DOM: false,
 });
 
+/** Old books use these names for their own tags. DOMPurify removes the content with such a tag. */
+const STRAY_SVG_ELEMENT_SELECTOR =
+    ':is(metadata, text, desc, line, path, g, symbol, switch, view, marker, filter):not(svg *)';
+
 export function sanitizeBody(body: HTMLElement): void {
+    for (const element of body.querySelectorAll(STRAY_SVG_ELEMENT_SELECTOR)) {
+        while (element.firstChild) element.before(element.firstChild);
+        element.remove();
+    }
     DOMPurify.sanitize(body);
 }

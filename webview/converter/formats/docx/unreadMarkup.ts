@@ -5,7 +5,10 @@ const EQUATION = /<m:oMath(?:\s[^>]*[^/])?>([^]*?)<\/m:oMath>/g;
 const EQUATION_TOKEN = /<(\/?)m:(\w+)([^>]*)>([^<]*)/g;
 /** An n-ary operator that names no character is an integral. */
 const INTEGRAL_PROPERTIES = /<m:naryPr>(?!\s*<m:chr)/g;
-const REDUNDANT_PARENTHESES = /[_^]\(\)|(?<=[_^√/])\(([\p{L}\d]+)\)|\(([\p{L}\d]+)\)(?=\/)/gu;
+/** An accent precedes its letter in the markup, and follows it in Unicode. */
+const LEADING_ACCENT = /(\p{M})(\p{L})/gu;
+const REDUNDANT_PARENTHESES =
+    /[_^]\(\)|(?<=[_^√/])\(([\p{L}\d]+)\)(?![\p{L}\d])|\(([\p{L}\d]+)\)(?=\/)/gu;
 
 /** The text before and after the content of each element of an equation. */
 const EQUATION_AFFIXES: Partial<Record<string, readonly [string, string]>> = {
@@ -14,6 +17,7 @@ const EQUATION_AFFIXES: Partial<Record<string, readonly [string, string]>> = {
     num: ['(', ')/'],
     den: ['(', ')'],
     rad: ['√(', ')'],
+    deg: ['[', ']'],
     d: ['(', ')'],
     fName: ['', ' '],
     lim: ['_(', ')'],
@@ -31,7 +35,7 @@ function linearizeEquation(xml: string): string {
         else if (name === 't' && !slash) text += content;
         else if (!attributes.endsWith('/')) text += EQUATION_AFFIXES[name]?.[slash ? 1 : 0] ?? '';
     }
-    return text.replace(REDUNDANT_PARENTHESES, '$1$2');
+    return text.replace(REDUNDANT_PARENTHESES, '$1$2').replace(LEADING_ACCENT, '$2$1');
 }
 
 /** mammoth drops the text inside elements that it does not know. This gives them known names. */

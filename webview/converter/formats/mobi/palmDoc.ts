@@ -26,7 +26,7 @@ function openHtml(html: string, name: string, imageRecords: readonly Bytes[]): S
         author: listValues('dc:creator').join(' & '),
         language: listValues('dc:language')[0],
     };
-    document.querySelector('metadata:has(dc-metadata)')?.remove();
+    document.querySelector('dc-metadata')?.remove();
     rewriteImageRecords(document);
     return createDocumentBook(metadata, document, {
         loadResource: async (path) => imageRecords[Number(path) - 1] ?? null,

@@ -75,7 +75,7 @@ async function renderSpeakerNotes(
     const path = relationships.find(({ type }) => type === 'notesSlide')?.target;
     if (!officePackage.hasPart(path)) return '';
     const html = Array.from((await officePackage.readXml(path)).querySelectorAll('sp'))
-        .filter((shape) => !shape.querySelector(FOOTER_PLACEHOLDER))
+        .filter((shape) => !shape.querySelector(`${FOOTER_PLACEHOLDER}, fld[type="slidenum"]`))
         .map((shape) => renderParagraphs(shape, []))
         .join('');
     return html && `<hr><blockquote>${html}</blockquote>`;
