@@ -4,9 +4,8 @@ import type { AcceptConnection, TcpListener } from './transfer';
 interface Socket {
     readonly remoteAddress?: string;
     readonly destroyed: boolean;
-    readonly pending: boolean;
     on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
-    on(event: 'error' | 'close', listener: () => void): unknown;
+    on(event: 'end' | 'error' | 'close', listener: () => void): unknown;
     end(text: string): unknown;
     destroy(): unknown;
 }
@@ -26,9 +25,16 @@ export function listenOnServer(
     accept: AcceptConnection,
 ): Promise<TcpListener> {
     server.on('connection', (socket) => {
+        // Once the peer has closed, `destroyed` stays false in react-native-tcp-socket, and a write
+        // throws in its Android module, which ends the app.
+        let isWritable = true;
+        socket.on('end', () => (isWritable = false));
+        socket.on('close', () => (isWritable = false));
         const handler = accept({
             remoteAddress: socket.remoteAddress ?? '',
-            end: (text) => void (socket.destroyed || socket.pending || socket.end(text)),
+            end(text) {
+                if (isWritable && !socket.destroyed) socket.end(text);
+            },
             destroy: () => void socket.destroy(),
         });
         // Without `setEncoding`, the data is always bytes.

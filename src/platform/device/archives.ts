@@ -1,12 +1,8 @@
 import { listContents, unzip } from 'react-native-zip-archive';
 import type { ArchiveServices } from '../archives';
-import type { FileStore } from '../storage';
+import { getNativePath } from './fileStore';
 
-export function createDeviceArchiveServices(files: FileStore): ArchiveServices {
-    // The library strips the scheme from a URI but does not decode it.
-    const getNativePath = (path: string): string =>
-        decodeURIComponent(files.getUri(path).replace(/^file:\/\//, ''));
-
+export function createDeviceArchiveServices(): ArchiveServices {
     return {
         async listZipEntries(zipPath) {
             const entries = await listContents(getNativePath(zipPath));

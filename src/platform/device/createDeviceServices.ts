@@ -16,9 +16,9 @@ export function createDeviceServices(): Services {
     return {
         ...storageServices,
         ...createDeviceSystemServices(files),
-        ...createDeviceArchiveServices(files),
-        ...createDeviceDiscoverServices(files),
-        ...createDeviceImportSourceServices(files),
+        ...createDeviceArchiveServices(),
+        ...createDeviceDiscoverServices(),
+        ...createDeviceImportSourceServices(),
         ...createDevicePdfServices(),
         ...createDeviceSpeechServices(files),
         ...createDeviceSyncServices(files),

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import type { ArchiveSite, DiscoverServices } from '../discover';
-import type { FileStore } from '../storage';
 import { DeviceBrowserView } from './DeviceBrowserView';
+import { prepareDestination } from './fileStore';
 
 const ARCHIVE_DOMAINS = [
     'archiveofourown.org',
@@ -21,14 +21,14 @@ const ARCHIVE_SITE: ArchiveSite = {
     origins: ARCHIVE_HOSTS.map((host) => `https://${host}`),
 };
 
-export function createDeviceDiscoverServices(files: FileStore): DiscoverServices {
+export function createDeviceDiscoverServices(): DiscoverServices {
     return {
         archiveSite: ARCHIVE_SITE,
         BrowserView: DeviceBrowserView,
         async downloadFile(url, path, signal) {
-            const file = new File(files.getUri(path));
-            file.parentDirectory.create({ intermediates: true, idempotent: true });
-            // The archive builds the file on request. A task waits 60 s for it on Android, and `downloadFileAsync` 10 s.
+            const file = prepareDestination(path);
+            // The archive builds the file on request. On Android a task waits 60 s for it, and
+            // `downloadFileAsync` only 10 s.
             const task = File.createDownloadTask(url, file, { signal, sessionType: 'foreground' });
             try {
                 await task.downloadAsync();

@@ -1,30 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { getTemporaryPath, STORAGE_DIRECTORIES } from '@/domain/storagePaths';
+import { getTemporaryPath } from '@/domain/storagePaths';
 import type { ImportSourceServices, IncomingFile } from '../importSources';
-import type { FileStore } from '../storage';
-import { STORE_DIRECTORY } from './fileStore';
-import { createDeviceShareInbox } from './shareInbox';
+import { prepareDestination } from './fileStore';
+import { createAndroidShareInbox } from './shareInboxAndroid';
+import { createIosShareInbox } from './shareInboxIos';
 
-export function createDeviceImportSourceServices(files: FileStore): ImportSourceServices {
-    /** iOS hands over a copy that is the app's to move. Android gives the provider's own URI. */
-    async function toIncomingFile({ name, size, uri }: DocumentPickerAsset): Promise<IncomingFile> {
-        const file = { fileName: name, size: size ?? null };
-        if (Platform.OS !== 'ios') return { ...file, source: { uri } };
-        const path = getTemporaryPath(randomUUID());
-        new Directory(STORE_DIRECTORY, STORAGE_DIRECTORIES.temporary).create({
-            intermediates: true,
-            idempotent: true,
-        });
-        // If the move fails, the importer tries a copy and reports the error for this file alone.
-        return new File(uri).move(new File(files.getUri(path))).then(
-            () => ({ ...file, source: { path } }),
-            () => ({ ...file, source: { uri } }),
-        );
-    }
+/** iOS hands over a copy that is the app's to move. Android gives the provider's own URI. */
+async function toIncomingFile({ name, size, uri }: DocumentPickerAsset): Promise<IncomingFile> {
+    const file = { fileName: name, size: size ?? null };
+    if (Platform.OS !== 'ios') return { ...file, source: { uri } };
+    const path = getTemporaryPath(randomUUID());
+    // If the move fails, the importer tries a copy and reports the error for this file alone.
+    return new File(uri).move(prepareDestination(path)).then(
+        () => ({ ...file, source: { path } }),
+        () => ({ ...file, source: { uri } }),
+    );
+}
 
+export function createDeviceImportSourceServices(): ImportSourceServices {
     return {
         async pickFiles() {
             // No type filter: neither system knows FB2, MOBI, DjVu or comic archives.
@@ -34,6 +30,6 @@ export function createDeviceImportSourceServices(files: FileStore): ImportSource
             });
             return Promise.all((assets ?? []).map(toIncomingFile));
         },
-        shareInbox: createDeviceShareInbox(),
+        shareInbox: Platform.OS === 'ios' ? createIosShareInbox() : createAndroidShareInbox(),
     };
 }

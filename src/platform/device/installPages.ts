@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { unzip } from 'react-native-zip-archive';
 import pagesArchive from '../../../assets/generated/pages.zip';
-import { deviceFileStore as files, toNativePath } from './fileStore';
+import { deviceFileStore as files, getNativePath, toNativePath } from './fileStore';
 
 const PAGES_DIRECTORY = 'pages';
 /** Written last, and holds the hash of the archive that was unpacked. */
@@ -18,7 +18,7 @@ async function unpackPages(): Promise<string> {
     if (localUri === null) throw new Error('asset pages.zip has no localUri');
     await files.remove(PAGES_DIRECTORY);
     await files.write(VERSION_PATH, '');
-    await unzip(toNativePath(localUri), toNativePath(files.getUri(PAGES_DIRECTORY)));
+    await unzip(toNativePath(localUri), getNativePath(PAGES_DIRECTORY));
     await files.write(VERSION_PATH, asset.hash ?? '');
     return PAGES_DIRECTORY;
 }
