@@ -20,5 +20,5 @@ export function loadSqlite(): Promise<Sqlite3Static> {
 
 export async function openMemoryConnection(): Promise<SqlConnection> {
     const sqlite = await loadSqlite();
-    return createWasmSqlConnection(new sqlite.oo1.DB(':memory:'));
+    return createWasmSqlConnection(sqlite, new sqlite.oo1.DB(':memory:'));
 }

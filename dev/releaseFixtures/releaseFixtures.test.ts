@@ -6,6 +6,7 @@ import { readBackup } from '@/features/backup/readBackup';
 import { restoreBackup } from '@/features/backup/restoreBackup';
 import { runSync } from '@/features/sync/engine/runSync';
 import { FakeSyncStore } from '../FakeSyncStore';
+import { loadSqlite } from '../node/nodeSqlite';
 import { createWasmSqlConnection } from '../standIns/wasmSqlConnection';
 import { readLibrarySnapshot } from '../testing/syncDevice';
 import { listLiveBooks } from '../testing/testBooks';
@@ -41,7 +42,10 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('release %s', (release) => {
         return openCore({
             ...(await createTestCore()).storageServices,
             openDatabase: async (fileName) =>
-                createWasmSqlConnection(await importDatabase(readFixture(`${fileName}.gz`))),
+                createWasmSqlConnection(
+                    await loadSqlite(),
+                    await importDatabase(readFixture(`${fileName}.gz`)),
+                ),
         });
     }
 

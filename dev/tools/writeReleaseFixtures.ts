@@ -12,11 +12,13 @@ import { createWasmSqlConnection } from '../standIns/wasmSqlConnection';
 import { createFakeClock } from '../testing/fakeClock';
 
 async function writeReleaseFixtures(outputDirectory: string): Promise<void> {
-    const { oo1 } = await loadSqlite();
-    const databases = new Map(DATABASE_FILE_NAMES.map((name) => [name, new oo1.DB(':memory:')]));
+    const sqlite = await loadSqlite();
+    const databases = new Map(
+        DATABASE_FILE_NAMES.map((name) => [name, new sqlite.oo1.DB(':memory:')]),
+    );
     const core = await openCore({
         ...createNodeStorageServices(outputDirectory),
-        openDatabase: async (fileName) => createWasmSqlConnection(databases.get(fileName)!),
+        openDatabase: async (fileName) => createWasmSqlConnection(sqlite, databases.get(fileName)!),
         clock: createFakeClock(),
     });
     await fillSampleLibrary(core);

@@ -8,6 +8,7 @@ declare function sqlite3InitModule(): Promise<Sqlite3Static>;
 
 type DatabasePool = Awaited<ReturnType<Sqlite3Static['installOpfsSAHPoolVfs']>>;
 
+let sqlite: Sqlite3Static;
 let databasePool: DatabasePool;
 
 /** Resolves once no other tab's worker holds the databases, and holds them from then on. */
@@ -27,7 +28,7 @@ const storageWorker = {
     files: opfsFileStore,
     async start(isFreshInstall: boolean): Promise<void> {
         importScripts('sqlite3.js');
-        const [sqlite] = await Promise.all([sqlite3InitModule(), acquireStorageLock()]);
+        [sqlite] = await Promise.all([sqlite3InitModule(), acquireStorageLock()]);
         if (isFreshInstall) await eraseStorage();
         databasePool = await sqlite.installOpfsSAHPoolVfs({ initialCapacity: 8 });
     },
@@ -35,7 +36,7 @@ const storageWorker = {
         const database = new databasePool.OpfsSAHPoolDb(`/${fileName}`);
         // This file system has no shared memory, so WAL mode needs an exclusive lock.
         database.exec('PRAGMA locking_mode = EXCLUSIVE');
-        return proxy(createWasmSqlConnection(database));
+        return proxy(createWasmSqlConnection(sqlite, database));
     },
 };
 
