@@ -7,6 +7,18 @@ const moduleNameMapper = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
 };
 const roots = ['<rootDir>/src', '<rootDir>/webview', '<rootDir>/dev'];
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+    '@expo',
+    '@gorhom/bottom-sheet',
+    '@react-native',
+    '@react-navigation',
+    '@shopify/flash-list',
+    'approx-string-match',
+    'expo',
+    'lucide-react-native',
+    'react-native',
+    'standard-navigation',
+];
 
 module.exports = {
     testTimeout: 30_000,
@@ -23,8 +35,21 @@ module.exports = {
             displayName: 'components',
             preset: 'jest-expo/ios',
             roots,
-            moduleNameMapper,
+            moduleNameMapper: {
+                ...moduleNameMapper,
+                // The entry points that Metro takes. The CommonJS builds have no usable worklets.
+                '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+                '^react-native-gesture-handler/ReanimatedSwipeable$':
+                    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+            },
             testMatch: ['**/*.test.tsx'],
+            resolver: 'react-native-worklets/jest/resolver',
+            setupFiles: ['<rootDir>/dev/testing/setUpNativeViews.ts'],
+            transform: { '\\.mjs$': 'babel-jest' },
+            transformIgnorePatterns: [
+                `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+                '/node_modules/@react-native/babel-preset/',
+            ],
         },
     ],
 };
