@@ -20,7 +20,8 @@ export function OverlayHost({ children }: { readonly children: ReactNode }) {
     const isCovered = useOpenOverlayCount((count) => count > 0);
     return (
         <PortalProvider>
-            <View style={styles.fill} aria-hidden={isCovered}>
+            {/* If it could be flattened, `aria-hidden` would detach and reattach every native view. */}
+            <View collapsable={false} style={styles.fill} aria-hidden={isCovered}>
                 {children}
             </View>
         </PortalProvider>

@@ -13,6 +13,8 @@ export function ThemedSlider({ valueText, style, ...props }: ThemedSliderProps) 
         <Slider
             tapToSeek
             aria-valuetext={valueText}
+            // The native slider is not a `View`, and so does not translate `aria-` props.
+            accessibilityValue={{ text: valueText }}
             minimumTrackTintColor={colors.accent}
             maximumTrackTintColor={colors.track}
             thumbTintColor={colors.primary}

@@ -60,7 +60,12 @@ export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>)
                 </Box>
             </Box>
             <Box flex={1} borderTopWidth={1} borderBottomWidth={1} borderColor="border">
-                <Box flex={1} aria-hidden={browser.error !== null} style={sideInsets}>
+                <Box
+                    collapsable={false}
+                    flex={1}
+                    aria-hidden={browser.error !== null}
+                    style={sideInsets}
+                >
                     <BrowserView key={browser.viewKey} ref={viewRef} {...browser.viewProps} />
                 </Box>
                 {browser.progress < 1 && (
