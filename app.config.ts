@@ -2,7 +2,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { SUPPORTED_MIME_TYPES } from './plugins/documentTypes';
 import { WIDGET_NAME } from './src/platform/device/widgetName';
 
 const APPLICATION_ID = 'app.inkleaf.reader';
@@ -23,9 +22,6 @@ const UNUSED_PERMISSIONS = [
     'WRITE_EXTERNAL_STORAGE',
     'WRITE_SETTINGS',
 ];
-
-/** For this type expo-sharing reads only an intent's text, never its file. "Open with" takes it. */
-const SHARED_MIME_TYPES = SUPPORTED_MIME_TYPES.filter((mimeType) => mimeType !== 'text/plain');
 
 const config: ExpoConfig = {
     name: 'Inkleaf',
@@ -85,16 +81,6 @@ const config: ExpoConfig = {
                 enableBackgroundPlayback: true,
                 microphonePermission: false,
                 recordAudioAndroid: false,
-            },
-        ],
-        [
-            'expo-sharing',
-            {
-                android: {
-                    enabled: true,
-                    singleShareMimeTypes: SHARED_MIME_TYPES,
-                    multipleShareMimeTypes: SHARED_MIME_TYPES,
-                },
             },
         ],
         [

@@ -23,19 +23,22 @@ const OPEN_WITH_INFO_PLIST = {
     ),
 };
 
-const VIEW_INTENT_FILTER = {
-    action: 'VIEW',
-    category: ['DEFAULT'],
-    data: [{ scheme: 'content' }, ...SUPPORTED_MIME_TYPES.map((mimeType) => ({ mimeType }))],
-};
+const MIME_TYPE_DATA = SUPPORTED_MIME_TYPES.map((mimeType) => ({ mimeType }));
 
-/** Lists the app under "Open with" for every supported format. */
+/** modules/incoming-files reads these intents. */
+const INTENT_FILTERS = [
+    { action: 'VIEW', category: ['DEFAULT'], data: [{ scheme: 'content' }, ...MIME_TYPE_DATA] },
+    { action: 'SEND', category: ['DEFAULT'], data: MIME_TYPE_DATA },
+    { action: 'SEND_MULTIPLE', category: ['DEFAULT'], data: MIME_TYPE_DATA },
+];
+
+/** Lists the app under "Open with", and in Android's share sheet, for every supported format. */
 const withOpenWith: ConfigPlugin = (config) => ({
     ...config,
     ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...OPEN_WITH_INFO_PLIST } },
     android: {
         ...config.android,
-        intentFilters: [...(config.android?.intentFilters ?? []), VIEW_INTENT_FILTER],
+        intentFilters: [...(config.android?.intentFilters ?? []), ...INTENT_FILTERS],
     },
 });
 

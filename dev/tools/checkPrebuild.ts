@@ -179,6 +179,7 @@ for (const action of ['SEND', 'SEND_MULTIPLE', 'VIEW']) {
 
         assert.ok(mimeTypes.includes('application/epub+zip'));
         assert.ok(mimeTypes.includes('application/octet-stream'));
+        assert.ok(mimeTypes.includes('text/plain'));
     });
 }
 
@@ -226,6 +227,12 @@ test('expo-widgets is linked on iOS, and not on Android', () => {
 
     assert.ok(modules.some(({ packageName }) => packageName === 'expo-widgets'));
     assert.doesNotMatch(listAndroidLibraryDirectories().join('\n'), /expo-widgets|@expo\/ui/);
+});
+
+test('Android links the listener that collects share intents', () => {
+    const { modules } = runAutolinking<{ modules: unknown[] }>('resolve', 'android');
+
+    assert.match(JSON.stringify(modules), /app\.inkleaf\.incomingfiles\.IncomingFilesPackage/);
 });
 
 test('Android requests exactly the expected permissions, counting its libraries', async () => {
