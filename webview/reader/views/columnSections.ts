@@ -13,6 +13,8 @@ export interface ColumnSection {
     readonly start: FlowPoint;
     /** Moves on when a partial section is completed. */
     end: FlowPoint;
+    /** The offset at which a page starts, by its index in the flow, for the pages found so far. */
+    readonly pageStartOffsets: Map<number, number>;
 }
 
 /** The sections of the paged view, each laid out in columns from where the previous one ends. */
@@ -89,7 +91,13 @@ export class ColumnSections {
             const next = this.list().find((other) => other.section.index > index);
             this.container.insertBefore(newSection.element, next?.section.element ?? null);
         });
-        const columnSection = { section, firstColumn, start, end: start };
+        const columnSection = {
+            section,
+            firstColumn,
+            start,
+            end: start,
+            pageStartOffsets: new Map(),
+        };
         this.rendered.set(index, columnSection);
         return this.measure(columnSection);
     }

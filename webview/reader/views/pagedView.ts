@@ -1,5 +1,5 @@
 import type { Locator } from '@/domain/locator';
-import { findFirstLocator, type Section } from '../book/section';
+import type { Section } from '../book/section';
 import type { BookLayout } from '../layout/bookLayout';
 import { countColumns, getColumn } from '../layout/columnLayout';
 import { waitForPaint } from '../layout/idleScheduler';
@@ -84,7 +84,12 @@ export class PagedView implements View {
             await this.sections.load(index);
             if (!this.isNavigating) this.positionSections();
         }
-        if (!this.isNavigating) this.sections.removeWhere((index) => !this.isAdjacent(index));
+        if (this.isNavigating) return;
+        this.sections.removeWhere((index) => !this.isAdjacent(index));
+        // Finding a page's edges is most of the work of a turn, so the neighbours' are found now.
+        const { pageIndex, first, last } = this.page;
+        this.findPageStartOffset(first, pageIndex - 1);
+        for (const pageOffset of [0, 1, 2]) this.findPageStartOffset(last, pageIndex + pageOffset);
     }
 
     canRefine(): boolean {
@@ -202,19 +207,25 @@ export class PagedView implements View {
     private findPageStart(pageOffset: 0 | 1): Locator {
         const { pageIndex, first, last } = this.page;
         if (pageIndex + pageOffset === 0) return first.section.toLocator(0);
-        const shown = new Map(
-            this.sections
-                .list()
-                .filter(
-                    ({ section }) =>
-                        section.index >= first.section.index && section.index <= last.section.index,
-                )
-                .map((columnSection) => [columnSection.section, columnSection]),
-        );
-        return findFirstLocator([...shown.keys()], (rect, section) => {
-            const column = this.getFlowColumn(shown.get(section)!, rect);
-            return this.toPageIndex(column) >= pageIndex + pageOffset;
-        });
+        for (const columnSection of this.sections.list()) {
+            const { section } = columnSection;
+            if (section.index < first.section.index || section.index > last.section.index) continue;
+            const offset = this.findPageStartOffset(columnSection, pageIndex + pageOffset);
+            if (offset < section.text.text.length) return section.toLocator(offset);
+        }
+        return last.section.toLocator(last.section.text.text.length);
+    }
+
+    /** Returns the length of the section's text if none of it is on or after page `pageIndex`. */
+    private findPageStartOffset(columnSection: ColumnSection, pageIndex: number): number {
+        const { section, pageStartOffsets } = columnSection;
+        const offset =
+            pageStartOffsets.get(pageIndex) ??
+            section.text.findFirstOffset(
+                (rect) => this.toPageIndex(this.getFlowColumn(columnSection, rect)) >= pageIndex,
+            );
+        if (!section.isPartial) pageStartOffsets.set(pageIndex, offset);
+        return offset;
     }
 
     private getFlowColumn({ section, firstColumn }: ColumnSection, rect: DOMRect): number {
