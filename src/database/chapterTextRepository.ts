@@ -8,13 +8,16 @@ export async function readChapterTexts(
     startIndex: number,
     endIndex: number,
 ): Promise<string[]> {
+    // One row for each chapter, since every row has a cost to cross from SQLite to JavaScript.
+    // The index gives the chunks in order. An ORDER BY in the aggregate would copy them all again.
     const rows = await executor.selectAll<{ chapterIndex: number; text: string }>(
-        `SELECT chapterIndex, text FROM text_chunks
+        `SELECT chapterIndex, group_concat(text, '') AS text
+         FROM text_chunks INDEXED BY text_chunks_by_position
          WHERE bookNumber = ${BOOK_NUMBER_SQL} AND chapterIndex >= ? AND chapterIndex < ?
-         ORDER BY chapterIndex, startOffset`,
+         GROUP BY chapterIndex`,
         [contentId, startIndex, endIndex],
     );
-    const chunkTexts = Array.from({ length: endIndex - startIndex }, (): string[] => []);
-    for (const row of rows) chunkTexts[row.chapterIndex - startIndex]?.push(row.text);
-    return chunkTexts.map((texts) => texts.join(''));
+    const texts = Array<string>(endIndex - startIndex).fill('');
+    for (const row of rows) texts[row.chapterIndex - startIndex] = row.text;
+    return texts;
 }
