@@ -13,3 +13,8 @@ declare module '*.wav' {
     const moduleId: number;
     export default moduleId;
 }
+
+declare module '*.ttf' {
+    const moduleId: number;
+    export default moduleId;
+}

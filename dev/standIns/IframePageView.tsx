@@ -25,7 +25,10 @@ export function IframePageView({
 
     useImperativeHandle(
         ref,
-        () => ({ postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message) }),
+        () => ({
+            postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message),
+            focus: () => frameRef.current?.contentWindow?.focus(),
+        }),
         [],
     );
 

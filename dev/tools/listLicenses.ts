@@ -114,6 +114,13 @@ function listEmbeddedComponents(): LicensedPackage[] {
             notice: readPackageFile('pdfjs-dist/standard_fonts/LICENSE_LIBERATION').split('\n')[0]!,
         },
         {
+            name: 'OpenDyslexic (open-dyslexic)',
+            license: 'Bitstream-Vera',
+            notice: /Copyright \(c\) 2003.*gnome dot org\./s.exec(
+                readPackageFile('open-dyslexic/README.md'),
+            )![0],
+        },
+        {
             name: 'OpenJPEG',
             license: 'BSD-2-Clause',
             notice: readPackageFile('pdfjs-dist/wasm/LICENSE_OPENJPEG'),
@@ -141,8 +148,9 @@ function readLicenseTexts(): Record<string, string> {
 function writeLicenses(): void {
     const dependencies = new Map<string, LicensedPackage>();
     collectDependencies(resolveProjectPath('.'), dependencies);
-    // Its terms are those of 7-Zip, which is listed as an embedded component.
+    // These are listed as embedded components, with their full terms.
     dependencies.delete('7z-wasm');
+    dependencies.delete('open-dyslexic');
     const packages = [
         ...listEmbeddedComponents(),
         ...[...dependencies.values()].sort((first, second) =>

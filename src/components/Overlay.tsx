@@ -15,9 +15,13 @@ import { MOTION_DURATION_MS, useAppTheme } from '@/theme/theme';
 
 const useOpenOverlayCount = create<number>(() => 0);
 
+export function useIsOverlayOpen(): boolean {
+    return useOpenOverlayCount((count) => count > 0);
+}
+
 /** Draws overlays above `children`, and hides `children` from screen readers meanwhile. */
 export function OverlayHost({ children }: { readonly children: ReactNode }) {
-    const isCovered = useOpenOverlayCount((count) => count > 0);
+    const isCovered = useIsOverlayOpen();
     return (
         <PortalProvider>
             {/* If it could be flattened, `aria-hidden` would detach and reattach every native view. */}

@@ -1,11 +1,13 @@
+import { ThemeProvider } from '@shopify/restyle';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { describeError } from '@/i18n/i18n';
-import { FLOATING_SHADOW } from '@/theme/theme';
+import { FLOATING_SHADOW, useAppTheme, type Theme } from '@/theme/theme';
 import { Box } from './Box';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -88,13 +90,25 @@ const TOAST_CONFIG: ToastConfig = { success: (params) => <ToastCard {...params} 
 /** Clears the tab bar and the add button above it. */
 const BOTTOM_OFFSET = 148;
 
+const useThemeOverride = create<{ theme: Theme | null }>(() => ({ theme: null }));
+
+/** Draws toasts in `theme`, for a screen with a theme of its own, until the returned function is called. */
+export function overrideToastTheme(theme: Theme): () => void {
+    useThemeOverride.setState({ theme });
+    return () => useThemeOverride.setState({ theme: null });
+}
+
 export function ToastHost() {
+    const appTheme = useAppTheme();
+    const theme = useThemeOverride().theme ?? appTheme;
     const insets = useSafeAreaInsets();
     return (
-        <Toast
-            config={TOAST_CONFIG}
-            position="bottom"
-            bottomOffset={insets.bottom + BOTTOM_OFFSET}
-        />
+        <ThemeProvider theme={theme}>
+            <Toast
+                config={TOAST_CONFIG}
+                position="bottom"
+                bottomOffset={insets.bottom + BOTTOM_OFFSET}
+            />
+        </ThemeProvider>
     );
 }

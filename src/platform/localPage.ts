@@ -3,6 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface LocalPageHandle {
     postMessage(message: string): void;
+    /** Sends the keyboard's keys to the page. */
+    focus(): void;
 }
 
 export interface LocalPageViewProps {

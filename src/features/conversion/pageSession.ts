@@ -12,7 +12,7 @@ export const ABORT_TIMEOUT_SECONDS = 2;
 /** One mount of the converter page, as its host sees it. */
 export interface ConverterPage {
     readonly id: string;
-    handleLoad(handle: LocalPageHandle): void;
+    handleLoad(handle: Pick<LocalPageHandle, 'postMessage'>): void;
     handleMessage(message: string): void;
     handleCrash(): void;
 }
@@ -36,7 +36,7 @@ export function createPageSession(core: Core, options: SessionOptions): PageSess
     const id = core.createId();
     const unsentMessages: string[] = [];
     const unreadEvents: ConverterEvent[] = [];
-    let pageHandle: LocalPageHandle | null = null;
+    let pageHandle: Pick<LocalPageHandle, 'postMessage'> | null = null;
     let closeReason: string | null = null;
     let notifyReceiver = (): void => undefined;
 

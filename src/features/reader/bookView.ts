@@ -74,9 +74,20 @@ export type BookLink =
           readonly isNote: boolean;
       };
 
+export interface PageImage {
+    readonly uri: string;
+    readonly width: number;
+    readonly height: number;
+}
+
 export interface TextViewHandle extends BookViewHandle {
     clearSelection(): void;
+    /** Sends the keyboard's keys to the page. */
+    focus(): void;
 }
+
+/** Only the text view has a selection and takes keys. */
+export type AnyViewHandle = BookViewHandle & Partial<TextViewHandle>;
 
 export interface TextViewProps extends BookViewProps<TextViewHandle> {
     readonly highlights: readonly PaintedHighlight[];
@@ -86,9 +97,5 @@ export interface TextViewProps extends BookViewProps<TextViewHandle> {
     onSelectionChange(selection: TextSelection | null): void;
     onHighlightPress(highlightId: string, rect: ViewRect): void;
     onLinkPress(link: BookLink): void;
-    onImagePress(image: {
-        readonly uri: string;
-        readonly width: number;
-        readonly height: number;
-    }): void;
+    onImagePress(image: PageImage): void;
 }

@@ -52,7 +52,6 @@ export const reader = {
             'A book takes this appearance the first time you open it. Books you’ve already opened keep their own.',
         reset: 'Reset',
         sample: 'The tide had gone out by the time she reached the harbour, and the boats lay on their sides like sleeping dogs. She sat on the wall, opened the book at its ribbon, and read until the water came back and the lamps were lit along the quay.',
-        fontShowsInBooks: '{{font}} shows once you open a book',
         brightness: 'Brightness',
         systemBrightness: 'Auto: follow the system brightness',
         auto: 'Auto',

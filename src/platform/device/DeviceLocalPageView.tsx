@@ -38,7 +38,10 @@ export function DeviceLocalPageView({
 
     useImperativeHandle(
         ref,
-        () => ({ postMessage: (message) => webViewRef.current?.postMessage(message) }),
+        () => ({
+            postMessage: (message) => webViewRef.current?.postMessage(message),
+            focus: () => webViewRef.current?.requestFocus(),
+        }),
         [],
     );
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { Appearance } from '@/domain/appearance';
@@ -7,6 +6,7 @@ import { READER_COLORS } from '@/domain/readerColors';
 import { useReadingFonts } from './useReadingFonts';
 
 const MARGIN_SPACING = { narrow: 's', normal: 'm', wide: 'xl' } as const;
+const TEXT_HEIGHT = 168;
 
 /** Its height is fixed, so that the controls below stay under the finger as the text changes. */
 export function AppearanceSample({ appearance }: { readonly appearance: Appearance }) {
@@ -15,7 +15,6 @@ export function AppearanceSample({ appearance }: { readonly appearance: Appearan
     const fontName = useReadingFonts()[fontFamily];
     const { page, text } = READER_COLORS[theme];
     const lineHeight = fontSize * lineSpacing;
-    const textHeight = fontName ? 168 : 148;
     return (
         <Card
             height={200}
@@ -24,23 +23,14 @@ export function AppearanceSample({ appearance }: { readonly appearance: Appearan
             overflow="hidden"
             style={{ backgroundColor: page }}
         >
-            <Box flex={1}>
-                <Text
-                    allowFontScaling={false}
-                    numberOfLines={Math.floor(textHeight / lineHeight)}
-                    textAlign={alignment === 'justify' ? 'justify' : 'auto'}
-                    style={{ fontFamily: fontName, fontSize, lineHeight, color: text }}
-                >
-                    {t('appearance.sample')}
-                </Text>
-            </Box>
-            {fontName ? null : (
-                <Text variant="small" numberOfLines={1} style={{ color: text }}>
-                    {t('appearance.fontShowsInBooks', {
-                        font: t(`appearance.fonts.${fontFamily}`),
-                    })}
-                </Text>
-            )}
+            <Text
+                allowFontScaling={false}
+                numberOfLines={Math.floor(TEXT_HEIGHT / lineHeight)}
+                textAlign={alignment === 'justify' ? 'justify' : 'auto'}
+                style={{ fontFamily: fontName, fontSize, lineHeight, color: text }}
+            >
+                {t('appearance.sample')}
+            </Text>
         </Card>
     );
 }

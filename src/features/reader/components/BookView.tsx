@@ -1,22 +1,19 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import type { Locator } from '@/domain/locator';
-import type { BookViewHandle, TextViewHandle, TextViewProps } from '../bookView';
+import type { AnyViewHandle, TextViewProps } from '../bookView';
 import { ImagePager } from '../imagePager/ImagePager';
 import { PdfView } from '../pdfView/PdfView';
 import { TextView } from '../textView/TextView';
 import type { ViewKind } from '../viewKind';
 
-/** Only the text view has a selection. */
-export type AnyViewHandle = BookViewHandle & Partial<TextViewHandle>;
-
-interface BookViewProps extends Omit<TextViewProps, 'ref' | 'initialLocator'> {
+interface AnyViewProps extends Omit<TextViewProps, 'ref' | 'initialLocator'> {
     readonly kind: ViewKind;
     readonly viewRef: RefObject<AnyViewHandle | null>;
     readonly locator: Locator;
 }
 
 /** Shows the view of `kind`. Key it by `kind`, so that another view opens at the current `locator`. */
-export function BookView({ kind, viewRef, locator, ...props }: BookViewProps) {
+export function BookView({ kind, viewRef, locator, ...props }: AnyViewProps) {
     const [initialLocator] = useState(locator);
     const spokenPageIndex = kind === 'pdf' ? props.spokenRange?.start.chapterIndex : undefined;
 

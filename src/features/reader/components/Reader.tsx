@@ -9,11 +9,12 @@ import { READER_COLORS } from '@/domain/readerColors';
 import { NoteEditor } from '@/features/annotations/components/NoteEditor';
 import { RemotePositionPrompt } from '@/features/sync/components/RemotePositionPrompt';
 import { AppearanceSheet } from '../appearance/AppearanceSheet';
-import type { ReaderLocation } from '../bookView';
+import type { AnyViewHandle, ReaderLocation } from '../bookView';
 import { ContentsDrawer } from '../contents/ContentsDrawer';
-import { useReaderMarks } from '../hooks/useReaderMarks';
+import { usePageFocus } from '../hooks/usePageFocus';
 import { useReaderInsets } from '../hooks/useReaderInsets';
 import { useReaderListening } from '../hooks/useReaderListening';
+import { useReaderMarks } from '../hooks/useReaderMarks';
 import { useReaderNavigation } from '../hooks/useReaderNavigation';
 import { useLaterRequests, useOpeningRequest } from '../hooks/useRouteRequest';
 import { PagePopups } from '../links/PagePopups';
@@ -22,7 +23,7 @@ import { SearchPanel } from '../search/SearchPanel';
 import { useBookSearch } from '../search/useBookSearch';
 import { SelectionMenu, type MenuTarget } from '../selection/SelectionMenu';
 import { getViewKind, isRightToLeft } from '../viewKind';
-import { BookView, type AnyViewHandle } from './BookView';
+import { BookView } from './BookView';
 import { ReaderControls, type ReaderPanel } from './ReaderControls';
 
 interface ReaderProps {
@@ -57,6 +58,14 @@ export function Reader({ book, content, appearance, onAppearanceChange, onError 
     const listening = useReaderListening(book, navigation);
     const pagePopup = usePagePopup(content, (target) => jumpTo(target, 'link'));
     const insets = useReaderInsets(listening.isActive);
+    const controls = [
+        areBarsVisible,
+        menuTarget,
+        navigation.jumpOrigin,
+        search.currentMatch,
+        listening.isActive,
+    ];
+    usePageFocus(viewRef, controls.map(Boolean).join());
     const isChapterPending =
         viewKind === 'text' &&
         !content.isComplete &&

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ThemeProvider } from '@shopify/restyle';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { showErrorToast } from '@/components/toast';
+import { overrideToastTheme, showErrorToast } from '@/components/toast';
 import type { Appearance } from '@/domain/appearance';
 import type { Book } from '@/domain/book';
 import type { BookContent } from '@/domain/content';
@@ -32,6 +32,10 @@ export function ThemedReader({ storedAppearance, ...props }: ThemedReaderProps) 
     useEffect(() => {
         if (isFocused) markBookOpened(core, bookId).catch(showErrorToast);
     }, [core, bookId, isFocused]);
+
+    useEffect(() => {
+        if (isFocused) return overrideToastTheme(theme);
+    }, [theme, isFocused]);
 
     return (
         <ThemeProvider theme={theme}>

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import BookX from 'lucide-react-native/icons/book-x';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState';
-import { PromptDialog } from '@/components/PromptDialog';
 import { Screen } from '@/components/Screen';
 import type { Book } from '@/domain/book';
 import { AppError } from '@/domain/errors';
 import { usePickFiles } from '@/features/import/hooks/usePickFiles';
 import { useRuntime } from '@/runtime/RuntimeContext';
+import { LockedPdfState, PdfPasswordPrompt } from '../pdfView/PdfPasswordPrompt';
 import { pdfPasswords } from '../pdfView/pdfPasswords';
 
 interface BookProps {
@@ -80,7 +79,6 @@ export function UnopenedBook({ book, error, onRetry }: UnopenedBookProps) {
 
 /** A protected PDF that still has to convert. Once converted, its page view asks for the password. */
 export function LockedBook({ book, onUnlock }: BookProps & { onUnlock(): void }) {
-    const { t } = useTranslation(['pages', 'common']);
     const { importer } = useRuntime();
     const [isPromptOpen, setIsPromptOpen] = useState(true);
 
@@ -92,16 +90,9 @@ export function LockedBook({ book, onUnlock }: BookProps & { onUnlock(): void })
 
     return (
         <BookScreen book={book}>
-            <EmptyState icon={Lock} title={t('lockedTitle')} message={t('lockedMessage')}>
-                <Button label={t('enterPassword')} onPress={() => setIsPromptOpen(true)} />
-            </EmptyState>
-            <PromptDialog
+            <LockedPdfState onEnterPassword={() => setIsPromptOpen(true)} />
+            <PdfPasswordPrompt
                 isOpen={isPromptOpen}
-                isPassword
-                title={t('lockedTitle')}
-                message={t('passwordMessage')}
-                label={t('password')}
-                submitLabel={t('common:open')}
                 onSubmit={tryPassword}
                 onClose={() => setIsPromptOpen(false)}
             />

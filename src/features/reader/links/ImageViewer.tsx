@@ -8,7 +8,7 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/Overlay';
 import { READER_COLORS } from '@/domain/readerColors';
-import type { PageImage } from './usePagePopup';
+import type { PageImage } from '../bookView';
 
 const MAX_SCALE = 8;
 

@@ -4,10 +4,8 @@ import { showErrorToast, showToast } from '@/components/toast';
 import type { BookContent } from '@/domain/content';
 import type { Locator } from '@/domain/locator';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import type { BookLink, TextViewProps } from '../bookView';
+import type { BookLink, PageImage } from '../bookView';
 import { resolveLink, type ResolvedLink } from './resolveLink';
-
-export type PageImage = Parameters<TextViewProps['onImagePress']>[0];
 
 type PagePopup =
     | Extract<ResolvedLink, { kind: 'external' | 'footnote' }>

@@ -1,8 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { PromptDialog } from '@/components/PromptDialog';
 import { getErrorCode } from '@/domain/errors';
 import { READER_COLORS } from '@/domain/readerColors';
 import { getBookFilePath } from '@/domain/storagePaths';
@@ -10,12 +5,12 @@ import { useRuntime } from '@/runtime/RuntimeContext';
 import type { BookViewProps, TextViewProps } from '../bookView';
 import { PageArea } from '../imagePager/PageArea';
 import { usePagePosition } from '../imagePager/usePagePosition';
+import { LockedPdfState, PdfPasswordPrompt } from './PdfPasswordPrompt';
 import { usePdfPassword } from './usePdfPassword';
 
 /** Shows the pages of a PDF. */
 export function PdfView(props: BookViewProps & Pick<TextViewProps, 'onLinkPress'>) {
     const { content, appearance, insets, onCenterTap, onLinkPress, onError } = props;
-    const { t } = useTranslation(['pages', 'common']);
     const { core, services } = useRuntime();
     const { pageIndex, turnToPage } = usePagePosition(props);
     const access = usePdfPassword(content.contentId);
@@ -25,13 +20,7 @@ export function PdfView(props: BookViewProps & Pick<TextViewProps, 'onLinkPress'
             <PageArea insets={insets}>
                 {(size) =>
                     access.isLocked ? (
-                        <EmptyState
-                            icon={Lock}
-                            title={t('lockedTitle')}
-                            message={t('lockedMessage')}
-                        >
-                            <Button label={t('enterPassword')} onPress={access.openPrompt} />
-                        </EmptyState>
+                        <LockedPdfState onEnterPassword={access.openPrompt} />
                     ) : (
                         <services.PdfPageView
                             key={[size.width, size.height, appearance.layout].join()}
@@ -54,13 +43,8 @@ export function PdfView(props: BookViewProps & Pick<TextViewProps, 'onLinkPress'
                     )
                 }
             </PageArea>
-            <PromptDialog
+            <PdfPasswordPrompt
                 isOpen={access.isPromptOpen}
-                isPassword
-                title={t('lockedTitle')}
-                message={t('passwordMessage')}
-                label={t('password')}
-                submitLabel={t('common:open')}
                 onSubmit={access.tryPassword}
                 onClose={access.closePrompt}
             />

@@ -17,7 +17,7 @@ function ReaderPage({ ref, onCrash, ...props }: ReaderPageProps) {
     const [host] = useState(() => createReaderHost(core, props));
 
     useEffect(() => host.setProps(props));
-    useImperativeHandle(ref, () => host, [host]);
+    useImperativeHandle(ref, () => ({ ...host, focus: () => pageRef.current?.focus() }), [host]);
 
     return (
         <services.LocalPageView

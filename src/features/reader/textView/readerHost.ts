@@ -13,7 +13,7 @@ import { listUpdateMessages, toOutline, toSettings, type ReaderHostProps } from 
 import { createSegmentLoader } from './segmentLoader';
 
 /** The app's side of one load of the reader page. */
-export interface ReaderHost extends TextViewHandle {
+export interface ReaderHost extends Omit<TextViewHandle, 'focus'> {
     /** Opens the book in the page, which has loaded and receives what `postMessage` is given. */
     connect(postMessage: (message: string) => void): void;
     receiveMessage(message: string): void;
