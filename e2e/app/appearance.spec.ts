@@ -11,6 +11,7 @@ import {
 import {
     addAndOpenBook,
     buildNovel,
+    closeBook,
     closeOverlay,
     getReaderFrame,
     openBook,
@@ -31,11 +32,6 @@ async function chooseDarkAt22(page: Page): Promise<void> {
     await page.getByRole('radio', { name: 'Dark' }).click();
     await setSlider(page, 'Text size', 0.5);
     await expect(page.getByText('22 pt')).toBeVisible();
-}
-
-async function closeBook(page: Page): Promise<void> {
-    await pressBarButton(page, 'Back');
-    await expect(page.locator('iframe[name=reader]')).toHaveCount(0);
 }
 
 test.beforeEach(({ page }) => launchApp(page));

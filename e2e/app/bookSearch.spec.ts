@@ -2,6 +2,7 @@ import { expect, launchApp, navigateTo, test } from '../support/app';
 import {
     addAndOpenBook,
     buildNovel,
+    closeBook,
     expectPageNumber,
     expectVisibleText,
     pressBarButton,
@@ -39,8 +40,7 @@ test('opening at a search hit keeps the reading position and offers the way back
     const bookId = await addAndOpenBook(page);
     await turnPages(page, 1);
     const expectedPosition = await readStoredPosition(page, bookId);
-    await pressBarButton(page, 'Back');
-    await expect(page.locator('iframe[name=reader]')).toHaveCount(0);
+    await closeBook(page);
 
     const range = { start: { chapterIndex: 2, offset: 0 }, end: { chapterIndex: 2, offset: 7 } };
     await navigateTo(page, 'Reader', { bookId, target: { kind: 'searchMatch', range } });

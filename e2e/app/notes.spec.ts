@@ -4,8 +4,8 @@ import { expect, launchApp, navigateTo, test } from '../support/app';
 import {
     addAndOpenBook,
     buildNovel,
+    closeBook,
     expectVisibleText,
-    pressBarButton,
     readPaintedTexts,
     selectText,
 } from '../support/reader';
@@ -14,8 +14,7 @@ async function addHighlightedBook(page: Page, title: string, word: string): Prom
     await addAndOpenBook(page, buildNovel({ title }));
     await (await selectText(page, word)).getByRole('button', { name: 'Highlight blue' }).click();
     await expect.poll(() => readPaintedTexts(page, 'blue')).toEqual([word]);
-    await pressBarButton(page, 'Back');
-    await expect(page.locator('iframe[name=reader]')).toHaveCount(0);
+    await closeBook(page);
 }
 
 test.beforeEach(({ page }) => launchApp(page));

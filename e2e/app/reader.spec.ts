@@ -134,6 +134,16 @@ test('opens a footnote over the page, and asks before an external link', async (
     expect(await readDisplay(page, 'systemOutput')).toBe('https://example.org/salt');
 });
 
+test('arrow keys turn the page after a sheet has closed', async ({ page }) => {
+    await addAndOpenBook(page);
+    await pressBarButton(page, 'Appearance');
+    await closeOverlay(page);
+
+    await page.keyboard.press('ArrowRight');
+
+    await expectPageNumber(page, 2);
+});
+
 test('a PDF keeps its page when it changes to the Text view', async ({ page }) => {
     const pages = ['first', 'second', 'third'].map((word) => ({
         lines: [`The ${word} ledger of the harbour master.`],

@@ -77,6 +77,11 @@ export async function pressBarButton(page: Page, name: string): Promise<void> {
     await page.getByRole('button', { name, exact: true }).click();
 }
 
+export async function closeBook(page: Page): Promise<void> {
+    await pressBarButton(page, 'Back');
+    await expect(page.locator('iframe[name=reader]')).toHaveCount(0);
+}
+
 /** Closes the topmost sheet or drawer, as Android's back button does. */
 export async function closeOverlay(page: Page): Promise<void> {
     await page.keyboard.press('Escape');

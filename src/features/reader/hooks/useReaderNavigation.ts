@@ -16,6 +16,7 @@ import {
     type JumpOrigin,
     type JumpSource,
 } from '../jumpHistory';
+import { correctPageFigures } from '../pageFigures';
 import type { ViewKind } from '../viewKind';
 import { usePositionWriter } from './usePositionWriter';
 import type { RouteRequest } from './useRouteRequest';
@@ -97,14 +98,7 @@ export function useReaderNavigation(options: ReaderNavigationOptions): ReaderNav
     }
 
     function handleLocationChange(next: ReaderLocation): void {
-        // The Text view of a PDF numbers its screens, but the user knows the book by its pages.
-        const isPdfText = book.format === 'pdf' && options.viewKind === 'text';
-        const pdfPages = {
-            pageNumber: next.locator.chapterIndex + 1,
-            pageCount: content.chapterCount,
-            pagesLeftInChapter: null,
-        };
-        setLocation(isPdfText ? { ...next, ...pdfPages } : next);
+        setLocation(options.viewKind === 'text' ? correctPageFigures(options, next) : next);
         if (next.cause === 'turn') return handleTurn(next);
         if (next.cause === 'jump') handleJump(next);
         const countedPage = countedPageRef.current;
