@@ -1,7 +1,18 @@
+import { findChapterLabel } from '@/domain/chapterLabel';
+import type { Locator } from '@/domain/locator';
 import { formatPercent } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { calculateBookProgressPct, isProgressExact, type BookWithContent } from './bookProgress';
 import type { ReaderLocation } from './bookView';
+
+const NUMERAL_PATTERN = /^(\d+|[IVXLC]+|[一二三四五六七八九十百]+)\.?$/;
+
+/** Returns the chapter's label, with the book's title before one that is only a numeral. */
+export function formatRunningHeader({ book, content }: BookWithContent, locator: Locator): string {
+    const label = findChapterLabel(content, locator);
+    if (label === null) return book.title;
+    return NUMERAL_PATTERN.test(label) ? `${book.title} · ${label}` : label;
+}
 
 /** Returns "Page 40 of 412 · 9%", without whichever figure is not known yet. */
 export function formatPosition(

@@ -37,7 +37,12 @@ interface PageHeaderProps {
 export function PageHeader({ label, isBookmarked }: PageHeaderProps) {
     return (
         <Box pointerEvents="none" justifyContent="center" style={useBandStyle().header}>
-            <Text {...SMALL_TEXT_PROPS} textAlign="center" marginHorizontal="l">
+            <Text
+                {...SMALL_TEXT_PROPS}
+                ellipsizeMode="middle"
+                textAlign="center"
+                marginHorizontal="l"
+            >
                 {label}
             </Text>
             {isBookmarked && (

@@ -2,7 +2,6 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Book } from '@/domain/book';
-import { findChapterLabel } from '@/domain/chapterLabel';
 import type { BookContent } from '@/domain/content';
 import { isImageFormat } from '@/domain/formats';
 import { isLocatorInRange } from '@/domain/locator';
@@ -12,7 +11,7 @@ import type { ReaderMarks } from '../hooks/useReaderMarks';
 import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
 import type { ReaderListening } from '../hooks/useReaderListening';
 import type { ReaderNavigation } from '../hooks/useReaderNavigation';
-import { formatPosition } from '../pageLabels';
+import { formatPosition, formatRunningHeader } from '../pageLabels';
 import { MatchButtons } from '../search/MatchButtons';
 import type { BookSearch } from '../search/useBookSearch';
 import { hasText } from '../viewKind';
@@ -105,7 +104,7 @@ export function ReaderControls(props: ReaderControlsProps) {
                 />
             ) : (
                 <PageHeader
-                    label={hasTopPill ? '' : (findChapterLabel(content, locator) ?? book.title)}
+                    label={hasTopPill ? '' : formatRunningHeader(props, locator)}
                     isBookmarked={isBookmarked}
                 />
             )}
