@@ -5,6 +5,7 @@ import {
     addAndOpenBook,
     buildNovel,
     closeBook,
+    closeOverlay,
     expectPageNumber,
     getReaderFrame,
     turnPages,
@@ -18,13 +19,13 @@ async function submitPassword(page: Page, password: string): Promise<void> {
 
 test.beforeEach(({ page }) => launchApp(page));
 
-test('Try again reopens the same page after the reader page fails', async ({ page }) => {
+test('Retry reopens the same page after the reader page fails', async ({ page }) => {
     await addAndOpenBook(page);
     await turnPages(page, 1);
     const frame = await getReaderFrame(page);
     await frame.evaluate(() => dispatchEvent(new ErrorEvent('error', { message: 'test failure' })));
 
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('button', { name: 'Retry' }).click();
 
     await expectPageNumber(page, 2);
 });
@@ -43,6 +44,8 @@ test('Choose file restores a book whose file is gone, at its position', async ({
         await chooser
     ).setFiles({ name: file.name, mimeType: '', buffer: Buffer.from(file.bytes) });
 
+    await expect(page.getByText('Ready to read, with your place and notes')).toBeVisible();
+    await closeOverlay(page);
     await expectPageNumber(page, 2);
 });
 

@@ -12,7 +12,7 @@ import type { TurnStep, View, ViewEvents, ViewPosition } from './views/view';
 export interface NavigatorEvents extends Pick<ViewEvents, 'onSectionsChange'> {
     /** More pages of the layout have been counted. */
     onMeasure(): void;
-    onMove(): void;
+    onMove(cause: PageLocation['cause']): void;
 }
 
 /** Moves through one layout of the book, one move at a time, and reports each to the app. */
@@ -106,7 +106,7 @@ export class Navigator {
             type: 'location',
             location: { cause, locator: this.locator, visibleRange, isAtEnd, ...pageNumbers },
         });
-        this.events.onMove();
+        this.events.onMove(cause);
         runTask(this.view.prefetch());
         runTask(this.countPages());
     }

@@ -10,6 +10,7 @@ import { BookStyles } from './book/bookStyles';
 import { SegmentStore } from './book/segmentStore';
 import { listenForGestures } from './input/gestures';
 import { listenForKeys } from './input/keys';
+import { PageZoom } from './input/pageZoom';
 import { SelectionTracker } from './input/selectionTracker';
 import { handleTap } from './input/taps';
 import { BookLayout } from './layout/bookLayout';
@@ -35,6 +36,10 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         book.pageCounts.map(({ layoutKey, measurements }) => [layoutKey, measurements]),
     );
     let settings = book.settings;
+    const zoom = new PageZoom(
+        stage,
+        () => book.presentation.layout === 'fixed' && settings.layout === 'paged',
+    );
 
     function addBatch(batch: SegmentBatch): void {
         styles.addStylesheets(batch.stylesheets);
@@ -53,7 +58,8 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         const layout = new BookLayout(segments, styles, settings, geometry, cached);
         const created = new Navigator(layout, locator, {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
-            onMove() {
+            onMove(moveCause) {
+                if (moveCause !== 'layout') zoom.reset();
                 painter.registerNearbyHighlights();
                 selection.report();
             },
@@ -79,6 +85,7 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         // A view that is hidden or detached has no size.
         if (window.innerHeight === 0 || JSON.stringify(previous) === JSON.stringify(next)) return;
         selection.clear();
+        zoom.reset();
         layout.dispose();
         navigator = createNavigator(locator, pendingCause ?? 'layout');
     }
@@ -93,6 +100,7 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
     listenForGestures(
         stage,
         () => navigator,
+        zoom,
         (event) => handleTap(event, navigator, painter),
     );
     listenForKeys(() => navigator);

@@ -21,6 +21,17 @@ test("the user's font, spacing and alignment beat the book's CSS", async ({ page
     await expect(paragraph).toHaveCSS('text-align', 'start');
 });
 
+test("an embedded font follows the user's as a fallback", async ({ page, openReader }) => {
+    const css = '@font-face { font-family: Fleurons; src: url(0.otf) } p { font-family: Fleurons }';
+
+    await openReader({ ...createProseBook([1]), css });
+
+    await expect(page.locator('p').first()).toHaveCSS(
+        'font-family',
+        'inkleaf-literata, serif, Fleurons',
+    );
+});
+
 test("the book's italics, centring and code survive", async ({ page, openReader }) => {
     const chapters = [['<p class="verse">Salt</p><pre><code>let road</code></pre>']];
 

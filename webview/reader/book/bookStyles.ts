@@ -16,6 +16,20 @@ function scopeSelectors(selectorList: string, scope: string): string {
     return `${scope} ${scopedList.replaceAll(':root', 'html')}`;
 }
 
+/** Lets the book's own fonts supply the characters, such as ornaments, that the user's font lacks. */
+function addFallbackFonts(sheet: CSSStyleSheet, scope: string): void {
+    const families = [...sheet.cssRules]
+        .filter((rule) => rule instanceof CSSFontFaceRule)
+        .map((rule) => rule.style.getPropertyValue('font-family'))
+        .filter(Boolean);
+    if (families.length === 0) return;
+    const fontStack = ['var(--ink-font)', ...new Set(families)].join();
+    sheet.insertRule(
+        `${scope}[data-layout="reflowable"] { font-family: ${fontStack} }`,
+        sheet.cssRules.length,
+    );
+}
+
 /**
  * The book's stylesheets. Each applies only inside the `ink-book` elements that list its index, so
  * no rule of a book can reach the page's own frame or another chapter.
@@ -52,6 +66,7 @@ export class BookStyles {
         const sheet = new CSSStyleSheet();
         sheet.replaceSync(indexes.map((index) => this.sources.get(index)).join('\n'));
         this.scopeRules(sheet, `:where(${scope})`);
+        addFallbackFonts(sheet, scope);
         this.activeSheets.set(scope, sheet);
         document.adoptedStyleSheets = [...this.activeSheets.values()];
     }

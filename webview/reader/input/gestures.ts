@@ -1,6 +1,7 @@
 import { findWideTable, panWideTable } from '../book/wideTables';
 import { markBusy } from '../layout/idleScheduler';
 import type { Navigator } from '../navigator';
+import type { PageZoom } from './pageZoom';
 
 const DRAG_THRESHOLD = 8;
 /** A pointer that rests this long before it moves is selecting text. */
@@ -11,7 +12,7 @@ const FLICK_VELOCITY_PX_PER_MS = 0.25;
 interface Gesture {
     readonly start: PointerEvent;
     readonly hadSelection: boolean;
-    kind: 'tap' | 'swipe' | 'pan' | 'other';
+    kind: 'tap' | 'swipe' | 'pan' | 'zoom' | 'other';
     previous: PointerEvent;
     velocityX: number;
 }
@@ -24,6 +25,7 @@ function hasSelection(): boolean {
 export function listenForGestures(
     stage: HTMLElement,
     getNavigator: () => Navigator,
+    zoom: PageZoom,
     onTap: (event: MouseEvent) => void,
 ): void {
     let gesture: Gesture | null = null;
@@ -40,6 +42,7 @@ export function listenForGestures(
         const isSelecting =
             hadSelection || (isLongPress && (event.pointerType === 'mouse' || hasSelection()));
         const isPaged = getNavigator().layout.settings.layout === 'paged';
+        if (!isSelecting && zoom.isActive) return 'zoom';
         if (isSelecting || !isPaged || Math.abs(deltaY) > Math.abs(deltaX)) return 'other';
         const table = findWideTable(start.target as Element);
         return table && panWideTable(table, deltaX) ? 'pan' : 'swipe';
@@ -58,6 +61,10 @@ export function listenForGestures(
 
     stage.addEventListener('pointerdown', (event) => {
         markBusy();
+        if (gesture && !event.isPrimary && zoom.isActive) {
+            getNavigator().view.drag(null);
+            gesture.kind = 'zoom';
+        }
         if (!event.isPrimary || event.button !== 0) return;
         gesture = {
             start: event,
@@ -79,7 +86,7 @@ export function listenForGestures(
         if (kind === 'swipe') getNavigator().view.drag(event.clientX - start.clientX);
         if (kind === 'pan') panWideTable(findWideTable(start.target as Element)!, stepX);
         // A mouse selects text as it drags.
-        if (kind === 'swipe' || kind === 'pan') getSelection()?.removeAllRanges();
+        if (kind !== 'tap' && kind !== 'other') getSelection()?.removeAllRanges();
     });
 
     window.addEventListener('pointerup', (event) => {

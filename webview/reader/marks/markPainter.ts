@@ -135,7 +135,9 @@ function createNoteIndicator(section: Section, range: Range): HTMLElement | null
     const { direction, writingMode } = getComputedStyle(range.endContainer.parentElement!);
     const x = direction === 'rtl' ? rect.left : rect.right;
     const y = writingMode === 'horizontal-tb' ? rect.top : rect.bottom;
+    // Rectangles include the zoom of a fixed-layout page.
+    const scale = origin.width / section.element.offsetWidth || 1;
     const indicator = document.createElement('ink-note');
-    indicator.style.cssText = `left: ${x - origin.left}px; top: ${y - origin.top}px`;
+    indicator.style.cssText = `left: ${(x - origin.left) / scale}px; top: ${(y - origin.top) / scale}px`;
     return indicator;
 }

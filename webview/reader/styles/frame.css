@@ -130,6 +130,16 @@ ink-section[data-fixed] ink-book {
     height: 100%;
 }
 
+/* A zoomed page stays clear of the header and the footer, and is drawn again at its new size. */
+[data-zoomed]:root > body {
+    clip-path: inset(var(--ink-top) 0 calc(100% - var(--ink-top) - var(--ink-height)));
+}
+
+[data-zoomed]:root :is(ink-stage, ink-pages, ink-pages > ink-section) {
+    transform-origin: 0 0;
+    will-change: auto;
+}
+
 /* Scroll layout. */
 ink-scroller {
     position: absolute;
