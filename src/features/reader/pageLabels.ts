@@ -1,4 +1,6 @@
+import type { Book } from '@/domain/book';
 import { findChapterLabel } from '@/domain/chapterLabel';
+import type { BookContent } from '@/domain/content';
 import type { Locator } from '@/domain/locator';
 import { formatPercent } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
@@ -8,7 +10,7 @@ import type { ReaderLocation } from './bookView';
 const NUMERAL_PATTERN = /^(\d+|[IVXLC]+|[一二三四五六七八九十百]+)\.?$/;
 
 /** Returns the chapter's label, with the book's title before one that is only a numeral. */
-export function formatRunningHeader({ book, content }: BookWithContent, locator: Locator): string {
+export function formatRunningHeader(book: Book, content: BookContent, locator: Locator): string {
     const label = findChapterLabel(content, locator);
     if (label === null) return book.title;
     return NUMERAL_PATTERN.test(label) ? `${book.title} · ${label}` : label;

@@ -104,7 +104,7 @@ export function ReaderControls(props: ReaderControlsProps) {
                 />
             ) : (
                 <PageHeader
-                    label={hasTopPill ? '' : formatRunningHeader(props, locator)}
+                    label={hasTopPill ? '' : formatRunningHeader(book, content, locator)}
                     isBookmarked={isBookmarked}
                 />
             )}
