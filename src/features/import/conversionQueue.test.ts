@@ -68,6 +68,22 @@ test('leaves nothing of a book that is deleted while it converts', async () => {
     expect(await core.libraryDatabase.selectAll('SELECT * FROM conversion_jobs')).toEqual([]);
 });
 
+test('resumes a conversion that ran out of space once another book is deleted', async () => {
+    const core = await createTestCore();
+    const afterConversion = jest.fn<Promise<void>, Parameters<ConversionHook>>();
+    const importer = await startImporter(core, afterConversion);
+    const otherBookId = await importBook(core, importer, { nonce: 1 });
+    await importer.waitUntilIdle();
+    afterConversion.mockRejectedValueOnce(new AppError('storageFull', 'the disk is full'));
+    const bookId = await importBook(core, importer, { nonce: 2 });
+    await importer.waitUntilIdle();
+
+    await deleteBooks(core, [otherBookId]);
+    await importer.waitUntilIdle();
+
+    expect(await getBook(core, bookId)).toMatchObject({ searchable: true });
+});
+
 test('stops resuming a conversion that the app has not survived three times', async () => {
     const core = await createTestCore();
     for (let launchCount = 0; launchCount < 3; launchCount++) {

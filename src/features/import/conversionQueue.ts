@@ -41,7 +41,7 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
     /** By `contentId`. The last key is the newest request, which is the book on screen. */
     const waiters = new Map<string, Waiter[]>();
     const tasks: (() => Promise<void>)[] = [];
-    /** Jobs that failed in this run and stay stored, such as a PDF without its password. */
+    /** Jobs that failed in this run and stay stored, such as one that ran out of space. */
     const deferredContentIds = new Set<string>();
     let runningJob: { contentId: string; controller: AbortController } | null = null;
     let worker: Promise<void> | null = null;
@@ -138,6 +138,13 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
         schedulePreemption();
         worker ??= Promise.resolve().then(runItems);
     }
+
+    // Output that changes while no job runs was deleted with its book, which frees space.
+    core.contentDatabase.subscribe((changedTables) => {
+        if (!changedTables.has('contents') || worker || deferredContentIds.size === 0) return;
+        deferredContentIds.clear();
+        resume();
+    });
 
     return {
         resume,
