@@ -13,7 +13,14 @@ export function loadSqlite(): Promise<Sqlite3Static> {
         const { default: initializeSqlite } = nodeRequire('@sqlite.org/sqlite-wasm') as {
             default: InitializeSqlite;
         };
-        sqlitePromise = initializeSqlite({ print: () => undefined, printErr: () => undefined });
+        sqlitePromise = initializeSqlite({
+            print: () => undefined,
+            printErr: () => undefined,
+        }).then((sqlite) => {
+            // The library logs each failed statement in full, as well as throwing its error.
+            Object.assign(sqlite.config, { warn: () => undefined });
+            return sqlite;
+        });
     }
     return sqlitePromise;
 }

@@ -8,7 +8,7 @@ import { insertCollection } from '@/database/collectionRepository';
 import { saveSession } from '@/database/sessionRepository';
 import { insertRows } from '@/database/sql';
 import { insertTag } from '@/database/tagRepository';
-import { tombstoneBook } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { createInitialAppearance } from '@/domain/appearance';
 import { addTestHighlight, readToPercent, SHARED_FILE_HASH } from '../testing/syncDevice';
 import { addTestBook, addTestBookWithText } from '../testing/testBooks';
@@ -70,7 +70,7 @@ export async function fillSampleLibrary(core: Core): Promise<void> {
 
     const deletedBook = await addTestBook(core, { title: 'Winter Orchard', finishedAt: now });
     await addSession(core, deletedBook.id, 900);
-    await tombstoneBook(database, deletedBook.id, now);
+    await tombstoneBooks(database, [deletedBook.id], now);
 }
 
 export function readSessionTitles({ libraryDatabase }: Core): Promise<unknown[]> {

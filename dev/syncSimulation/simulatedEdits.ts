@@ -8,7 +8,7 @@ import { insertCollection, tombstoneCollection } from '@/database/collectionRepo
 import { deleteHighlight, updateHighlight } from '@/database/highlightRepository';
 import { upsertRow } from '@/database/sql';
 import { findTagByName, insertTag, tombstoneTag, updateTag } from '@/database/tagRepository';
-import { tombstoneBook } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { createInitialAppearance } from '@/domain/appearance';
 import { addTestHighlight, readToPercent } from '../testing/syncDevice';
 import { addTestBook } from '../testing/testBooks';
@@ -100,7 +100,7 @@ export const SIMULATED_EDITS = {
         for (const highlight of highlights)
             noteDevice(history.highlightDeleters, highlight.id, core);
         await core.libraryDatabase.runTransaction((transaction) =>
-            tombstoneBook(transaction, id, now),
+            tombstoneBooks(transaction, [id], now),
         );
         noteBookEvent(history, fileHash, 'delete');
     }),

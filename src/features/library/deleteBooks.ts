@@ -1,20 +1,15 @@
 import type { Core } from '@/core/core';
 import { removeContent } from '@/core/removeContent';
 import { releaseFreePages } from '@/database/databaseSize';
-import { tombstoneBook, type ReleasedContent } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { NOTE_DRAFTS, setNoteDraft } from '@/features/annotations/noteDrafts';
 
 /** Deletes all of the books or none, then removes their files, converted output and search index. */
 export async function deleteBooks(core: Core, bookIds: readonly string[]): Promise<void> {
     const deletedAt = core.clock.now();
-    const releasedContents = await core.libraryDatabase.runTransaction(async (transaction) => {
-        const contents: ReleasedContent[] = [];
-        for (const bookId of bookIds) {
-            const content = await tombstoneBook(transaction, bookId, deletedAt);
-            if (content) contents.push(content);
-        }
-        return contents;
-    });
+    const releasedContents = await core.libraryDatabase.runTransaction((transaction) =>
+        tombstoneBooks(transaction, bookIds, deletedAt),
+    );
     for (const { contentId, format } of releasedContents)
         await removeContent(core, contentId, format);
     for (const bookId of bookIds) {

@@ -7,7 +7,7 @@ import { createTestCore } from '@dev/testing/testCore';
 import { SYNC_ENABLED, updateAppSettings } from '@/core/appSettings';
 import { deleteHighlight } from '@/database/highlightRepository';
 import { countPendingChanges } from '@/database/sync/stateRepository';
-import { tombstoneBook } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { writeBackup } from '@/features/backup/writeBackup';
 import type { AppLifecycleState } from '@/platform/system';
 import { createEmitter } from '@/utils/emitter';
@@ -81,7 +81,7 @@ describe('with sync off, after a backup', () => {
     test('the notes of a deleted book are erased', async () => {
         const { core, advanceClock, bookId } = await createTestContext();
 
-        await tombstoneBook(core.libraryDatabase, bookId, core.clock.now());
+        await tombstoneBooks(core.libraryDatabase, [bookId], core.clock.now());
         await advanceClock(EDIT_BATCH_DELAY_MS);
 
         expect(await listTablesContaining(core, 'Low water')).toEqual([]);

@@ -9,7 +9,7 @@ import {
 } from '@/database/sync/bookKeyRepository';
 import type { TableRow } from '@/database/sync/outboxRepository';
 import { upsertProjectedRows } from '@/database/sync/projectionRepository';
-import { tombstoneBook } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { isDeletedWithBook } from '@/domain/sync/conflicts';
 import type { LibraryRecord } from '@/domain/sync/libraryRecord';
 import { BOOK_FILE_FIELDS } from '@/domain/sync/recordData';
@@ -52,7 +52,7 @@ export async function projectBooks(
     ]);
     await saveBookLinks(transaction, links);
     for (const { bookId, bookKey } of deletedBooks) {
-        await tombstoneBook(transaction, bookId, core.clock.now());
+        await tombstoneBooks(transaction, [bookId], core.clock.now());
         await deleteBookLink(transaction, bookKey);
     }
     return deletedBooks;

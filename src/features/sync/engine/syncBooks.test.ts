@@ -10,12 +10,12 @@ import type { Core } from '@/core/core';
 import { updateBookDetails, updateBookDeviceState } from '@/database/bookRepository';
 import { listHighlights } from '@/database/highlightRepository';
 import { countPendingChanges } from '@/database/sync/stateRepository';
-import { tombstoneBook } from '@/database/tombstoneBook';
+import { tombstoneBooks } from '@/database/tombstoneBooks';
 import { createGroup } from '@/features/collections/groups';
 import { runSync } from './runSync';
 
 function deleteBook(core: Core, bookId: string) {
-    return tombstoneBook(core.libraryDatabase, bookId, core.clock.now());
+    return tombstoneBooks(core.libraryDatabase, [bookId], core.clock.now());
 }
 
 test('a book arrives without its file, with its position', async () => {
