@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
+import { claimActiveTab } from './preview/claimActiveTab';
 import { DeviceFrame } from './preview/DeviceFrame';
 import { PreviewTools } from './preview/PreviewTools';
 import { createPreviewServices } from './standIns/createPreviewServices';
@@ -26,6 +27,7 @@ function showDeviceFrame(rootElement: HTMLElement): void {
 }
 
 function showApp(): void {
+    claimActiveTab();
     const isFreshInstall = launchUrl.searchParams.get('library') === 'empty';
     const shouldImportSamples = !isFreshInstall && localStorage.getItem(HAS_LAUNCHED_KEY) === null;
     localStorage.setItem(HAS_LAUNCHED_KEY, 'true');

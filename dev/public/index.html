@@ -8,6 +8,6 @@
         <link rel="stylesheet" href="/preview.css" />
     </head>
     <body>
-        <div id="root"></div>
+        <div id="root"><p class="page-notice">Starting Inkleaf…</p></div>
     </body>
 </html>

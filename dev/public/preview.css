@@ -27,6 +27,18 @@ body {
     user-select: none;
 }
 
+.page-notice {
+    margin: auto;
+    color: light-dark(#57534e, #a8a29e);
+    color-scheme: light dark;
+    font:
+        16px system-ui,
+        sans-serif;
+}
+.page-notice a {
+    color: light-dark(#9a4a24, #e0a072);
+}
+
 .frame-page {
     display: flex;
     flex: 1;

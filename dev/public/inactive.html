@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Inkleaf</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/preview.css" />
+    </head>
+    <body>
+        <div id="root">
+            <p class="page-notice">Inkleaf is open in another tab. <a href="/">Use it here</a></p>
+        </div>
+    </body>
+</html>
