@@ -79,6 +79,16 @@ test('acceptance 12: a CBZ shared from another app is in the library at launch',
     await expect(page.getByRole('button', { name: /Captain Science/ }).first()).toBeVisible();
 });
 
+test('does not list a shared file again after its toast', async ({ page }) => {
+    await launchApp(page);
+    await shareFile(page, buildBook('Alder'));
+    await expect(page.getByText('Added to your library')).toBeVisible();
+
+    await importThroughSheet(page, [buildBook('Birch')]);
+
+    await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([/Birch.*Open$/]);
+});
+
 test('offers the archives of one batch one after another', async ({ page }) => {
     await launchApp(page);
     await importThroughSheet(page, [

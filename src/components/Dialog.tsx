@@ -52,7 +52,11 @@ function DialogPanel({
             style={[styles.container, { paddingTop: insets.top }]}
         >
             <Animated.View
-                style={[styles.card, { backgroundColor: colors.surface }, animatedStyle]}
+                style={[
+                    styles.card,
+                    { backgroundColor: colors.surface, borderColor: colors.border },
+                    animatedStyle,
+                ]}
             >
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
         maxWidth: 420,
         flexShrink: 1,
         marginVertical: 16,
+        borderWidth: 1,
         borderRadius: 20,
         boxShadow: FLOATING_SHADOW,
     },

@@ -1,14 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { describeError } from '@/i18n/i18n';
 import { useAppTheme } from '@/theme/theme';
 import { Box } from './Box';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+/** Below this window height the icon would push a stack of buttons under the tab bar. */
+const MIN_BUTTON_STACK_HEIGHT = 640;
+
+const BUTTON_STACK_PROPS = { width: '100%', maxWidth: 280, marginTop: 'l' } as const;
+const BUTTON_ROW_PROPS = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: 'm',
+} as const;
 
 interface EmptyStateProps {
     readonly icon: LucideIcon;
@@ -20,26 +32,41 @@ interface EmptyStateProps {
 
 /** Centres itself in the space that it is given, and scrolls where that is too short. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+    const isShortWindow = useIsShortWindow();
+    const { height } = useWindowDimensions();
+    const hasIcon =
+        Children.count(children) > 1 ? height >= MIN_BUTTON_STACK_HEIGHT : !isShortWindow;
     return (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Box
-                width={100}
-                height={100}
-                borderRadius="full"
-                backgroundColor="inset"
-                alignItems="center"
-                justifyContent="center"
-            >
-                <Icon icon={icon} size={40} color="secondary" strokeWidth={1.5} />
-            </Box>
-            <Text role="heading" variant="title" textAlign="center" marginTop="l">
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !hasIcon && styles.compactContent]}
+        >
+            {hasIcon && (
+                <Box
+                    width={100}
+                    height={100}
+                    marginBottom="l"
+                    borderRadius="full"
+                    backgroundColor="inset"
+                    alignItems="center"
+                    justifyContent="center"
+                >
+                    <Icon icon={icon} size={40} color="secondary" strokeWidth={1.5} />
+                </Box>
+            )}
+            <Text role="heading" variant="title" textAlign="center">
                 {title}
             </Text>
-            <Text color="secondary" textAlign="center" marginTop="s" style={styles.message}>
+            <Text
+                color="secondary"
+                textAlign="center"
+                marginTop="s"
+                style={{ maxWidth: isShortWindow ? 560 : 320 }}
+            >
                 {message}
             </Text>
             {children ? (
-                <Box width="100%" maxWidth={280} gap="s" marginTop="l">
+                <Box gap="s" {...(isShortWindow ? BUTTON_ROW_PROPS : BUTTON_STACK_PROPS)}>
                     {children}
                 </Box>
             ) : null}
@@ -93,5 +120,6 @@ const styles = StyleSheet.create({
         padding: 24,
         paddingBottom: 104,
     },
-    message: { maxWidth: 320 },
+    // Also clears the add button.
+    compactContent: { paddingTop: 0, paddingBottom: 148 },
 });

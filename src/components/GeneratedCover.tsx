@@ -33,6 +33,11 @@ function calculateTitleSize(title: string, coverWidth: number): number {
     return Math.max(11, Math.min(preferredSize, (coverWidth * 1.24) / longestWordLength));
 }
 
+/** Skips an English article, which would give most covers the same letter. */
+function getInitial(title: string): string | undefined {
+    return /[\p{L}\p{N}]/u.exec(title.replace(/^(?:the|an?)\s+/i, ''))?.[0].toUpperCase();
+}
+
 interface GeneratedCoverProps {
     readonly book: Pick<Book, 'title' | 'author' | 'format'>;
     readonly width: number;
@@ -41,7 +46,6 @@ interface GeneratedCoverProps {
 export function GeneratedCover({ book: { title, author, format }, width }: GeneratedCoverProps) {
     const isTitled = width >= MIN_TITLED_WIDTH;
     const fontSize = isTitled ? calculateTitleSize(title, width) : width * 0.46;
-    const initial = /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase();
     return (
         <View
             style={[
@@ -55,7 +59,7 @@ export function GeneratedCover({ book: { title, author, format }, width }: Gener
                     numberOfLines={width < 90 ? 4 : 5}
                     style={[styles.title, { fontSize, lineHeight: fontSize * 1.24 }]}
                 >
-                    {isTitled ? title : initial}
+                    {isTitled ? title : getInitial(title)}
                 </Text>
                 {width >= 90 && (
                     <Text

@@ -5,10 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useAppTheme } from '@/theme/theme';
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const TITLE_ROW_PROPS = {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 'ms',
+    paddingVertical: 's',
+} as const;
 
 interface ScreenProps {
     readonly title: string;
@@ -34,6 +42,7 @@ export function Screen({
     const navigation = useNavigation();
     const { spacing } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const isShortWindow = useIsShortWindow();
     const { paddingHorizontal } = useContentPadding(maxWidth);
     return (
         <Box flex={1} backgroundColor="background">
@@ -41,10 +50,10 @@ export function Screen({
                 flexDirection="row"
                 alignItems="center"
                 gap="xs"
-                paddingBottom="ms"
+                paddingBottom={isShortWindow ? 'xs' : 'ms'}
                 style={{
                     paddingHorizontal,
-                    paddingTop: Math.max(insets.top, spacing.s) + spacing.s,
+                    paddingTop: Math.max(insets.top, spacing.s) + (isShortWindow ? 0 : spacing.s),
                 }}
             >
                 {hasBackButton && (
@@ -56,17 +65,23 @@ export function Screen({
                         style={{ marginLeft: -spacing.ms }}
                     />
                 )}
-                <Box flex={1} minHeight={44} justifyContent="center">
+                <Box flex={1} {...(isShortWindow && TITLE_ROW_PROPS)}>
                     <Text
                         role="heading"
-                        variant={hasBackButton ? 'subheader' : 'header'}
+                        variant={hasBackButton || isShortWindow ? 'subheader' : 'header'}
                         numberOfLines={1}
                         maxFontSizeMultiplier={1.3}
+                        style={{ flexShrink: 1 }}
                     >
                         {title}
                     </Text>
                     {subtitle ? (
-                        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                        <Text
+                            variant="caption"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.5}
+                            style={{ flexShrink: 1 }}
+                        >
                             {subtitle}
                         </Text>
                     ) : null}

@@ -71,6 +71,9 @@ function SheetPanel({
             containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
             backgroundStyle={{
                 backgroundColor: colors.surface,
+                borderColor: colors.border,
+                borderWidth: 1,
+                borderBottomWidth: 0,
                 borderTopLeftRadius: 20,
                 borderTopRightRadius: 20,
                 borderBottomLeftRadius: 0,

@@ -22,13 +22,15 @@ const TONES = {
 
 interface ToastOptions {
     readonly tone?: keyof typeof TONES;
+    /** A second line that names the book or file. */
+    readonly subject?: string;
     /** For example Undo. A toast with an action stays longer. */
     readonly action?: { readonly label: string; onPress(): void };
 }
 
 export function showToast(title: string, options: ToastOptions = {}): void {
     Toast.show({ text1: title, props: options, visibilityTime: options.action ? 6000 : 3500 });
-    AccessibilityInfo.announceForAccessibility(title);
+    AccessibilityInfo.announceForAccessibility([options.subject, title].filter(Boolean).join(': '));
 }
 
 /** Shows a failed action to the user. Suits `promise.catch(showErrorToast)`. */
@@ -40,7 +42,7 @@ function ToastCard({
     text1,
     isVisible,
     hide,
-    props: { tone = 'success', action },
+    props: { tone = 'success', subject, action },
 }: ToastConfigParams<ToastOptions>) {
     return (
         <Card
@@ -68,9 +70,16 @@ function ToastCard({
             >
                 <Icon {...TONES[tone]} size={19} strokeWidth={2.2} />
             </Box>
-            <Text variant="label" numberOfLines={3} style={{ flex: 1 }}>
-                {text1}
-            </Text>
+            <Box flex={1}>
+                <Text variant="label" numberOfLines={3}>
+                    {text1}
+                </Text>
+                {subject ? (
+                    <Text variant="small" numberOfLines={1}>
+                        {subject}
+                    </Text>
+                ) : null}
+            </Box>
             {action && (
                 <Button
                     variant="text"

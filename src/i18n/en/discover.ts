@@ -59,6 +59,7 @@ export const discover = {
         notFound: 'This work is no longer on the archive.',
         rateLimited: 'The archive is busy and asks you to wait a few minutes.',
     },
+    workSection: 'From the archive',
     rating: 'Rating',
     words: 'Words',
     chapters: 'Chapters',

@@ -2,7 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { LabelList } from '@/components/LabelList';
+import { SettingsGroup } from '@/components/SettingsGroup';
 import { Text } from '@/components/Text';
 import { APP_SETTINGS } from '@/core/appSettings';
 import type { Book } from '@/domain/book';
@@ -43,7 +44,12 @@ function WorkFacts({ work }: { readonly work: WorkDetails }) {
                 <WorkFact label={t('words')} value={work.wordCount?.toLocaleString()} />
                 <WorkFact label={t('chapters')} value={chapters} />
             </Box>
-            <WorkFact label={t('tags')} value={work.tags.join(' · ')} />
+            {work.tags.length > 0 && (
+                <Box gap="xs">
+                    <Text variant="small">{t('tags')}</Text>
+                    <LabelList labels={work.tags} />
+                </Box>
+            )}
         </>
     );
 }
@@ -73,23 +79,17 @@ function UpdateButton({ workId }: { readonly workId: string }) {
 }
 
 /** What a work's preface says, and its update. A kept copy is never updated. */
-export function WorkSection({
-    book: { work, workId, isCopy, newChapterCount },
-}: {
-    readonly book: Book;
-}) {
+export function WorkSection({ book: { work, workId, isCopy } }: { readonly book: Book }) {
     const { t } = useTranslation('discover');
     const [{ discoveryEnabled }] = usePreference(APP_SETTINGS);
     if (!work || !workId) return null;
     return (
-        <Card padding="m" gap="m">
-            {newChapterCount > 0 && (
-                <Text variant="bodyStrong" color="accent">
-                    {t('newChapters', { count: newChapterCount })}
-                </Text>
-            )}
-            <WorkFacts work={work} />
-            {discoveryEnabled && !isCopy && <UpdateButton workId={workId} />}
-        </Card>
+        <SettingsGroup title={t('workSection')}>
+            <Box padding="m" gap="m">
+                {' '}
+                <WorkFacts work={work} />
+                {discoveryEnabled && !isCopy && <UpdateButton workId={workId} />}
+            </Box>
+        </SettingsGroup>
     );
 }

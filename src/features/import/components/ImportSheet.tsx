@@ -5,6 +5,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Box } from '@/components/Box';
 import { CARD_PROPS } from '@/components/Card';
 import { Icon, IconTile } from '@/components/Icon';
@@ -18,11 +19,15 @@ import { usePickFiles } from '../hooks/usePickFiles';
 import { closeImportSheet, useIsImportSheetOpen } from '../importSheetStore';
 import { ImportTaskList } from './ImportTaskList';
 
+/** In a shorter window the tasks come first, since the source cards fill the sheet. */
+const MIN_SOURCES_FIRST_HEIGHT = 700;
+
 export function ImportSheet() {
     const { t } = useTranslation('importing');
     const { core, importer } = useRuntime();
     const navigation = useNavigation();
     const isOpen = useIsImportSheetOpen();
+    const { height } = useWindowDimensions();
     const pickFiles = usePickFiles();
     const openBook = useOpenBook();
 
@@ -34,30 +39,35 @@ export function ImportSheet() {
 
     return (
         <Sheet isOpen={isOpen} title={t('title')} onClose={dismissSheet}>
-            <Box gap="s">
-                <SourceCard
-                    icon={FolderOpen}
-                    title={t('files')}
-                    description={t('filesDescription')}
-                    onPress={() => pickFiles('files')}
-                />
-                <SourceCard
-                    icon={Cloud}
-                    title={t('cloudDrive')}
-                    description={t('cloudDriveDescription')}
-                    onPress={() => pickFiles('cloudDrive')}
-                />
-                <SourceCard
-                    icon={Wifi}
-                    title={t('wifiTransfer')}
-                    description={t('wifiTransferDescription')}
-                    onPress={() => {
-                        closeImportSheet();
-                        navigation.navigate('WifiTransfer');
-                    }}
-                />
+            <Box
+                gap="l"
+                flexDirection={height < MIN_SOURCES_FIRST_HEIGHT ? 'column-reverse' : 'column'}
+            >
+                <Box gap="s">
+                    <SourceCard
+                        icon={FolderOpen}
+                        title={t('files')}
+                        description={t('filesDescription')}
+                        onPress={() => pickFiles('files')}
+                    />
+                    <SourceCard
+                        icon={Cloud}
+                        title={t('cloudDrive')}
+                        description={t('cloudDriveDescription')}
+                        onPress={() => pickFiles('cloudDrive')}
+                    />
+                    <SourceCard
+                        icon={Wifi}
+                        title={t('wifiTransfer')}
+                        description={t('wifiTransferDescription')}
+                        onPress={() => {
+                            closeImportSheet();
+                            navigation.navigate('WifiTransfer');
+                        }}
+                    />
+                </Box>
+                <ImportTaskList onOpenBook={openBook} />
             </Box>
-            <ImportTaskList onOpenBook={openBook} />
         </Sheet>
     );
 }

@@ -31,7 +31,7 @@ export function ImportTaskList({ onOpenBook }: ImportTaskListProps) {
     const added = outcomes.filter(hasChangedLibrary);
     const visibleTasks = selectVisibleTasks(tasks);
     return (
-        <Box marginTop="l" gap="xs">
+        <Box gap="xs">
             <Text role="heading" variant="overline" aria-live="polite">
                 {isFinished
                     ? t('addedCount', { added: added.length, total })

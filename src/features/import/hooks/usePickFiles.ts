@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { openImportSheet } from '../importSheetStore';
+import { useAddBooks } from './useAddBooks';
 import { useAnnounceOutcomes } from './useAnnounceOutcomes';
 
 type PickerSource = 'files' | 'cloudDrive';
@@ -10,6 +10,7 @@ type PickerSource = 'files' | 'cloudDrive';
 export function usePickFiles(): (source: PickerSource) => void {
     const { t } = useTranslation('importing');
     const { services, importer } = useRuntime();
+    const addBooks = useAddBooks();
     const announceOutcomes = useAnnounceOutcomes();
 
     async function pickAndImport(source: PickerSource): Promise<void> {
@@ -19,7 +20,7 @@ export function usePickFiles(): (source: PickerSource) => void {
             if (source === 'cloudDrive') showToast(t('cloudDriveHint'), { tone: 'info' });
             return;
         }
-        openImportSheet();
+        addBooks();
         announceOutcomes(await Promise.all(files.map((file) => importer.importFile(file))));
     }
 

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Box } from '@/components/Box';
 import type { Book } from '@/domain/book';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { usePreference } from '@/hooks/usePreference';
 import { useAppTheme } from '@/theme/theme';
 import { LIBRARY_LAYOUT } from '../libraryPreferences';
@@ -14,7 +15,8 @@ import { BookListRow } from './BookListRow';
 
 export const MAX_LIBRARY_WIDTH = 1200;
 const MIN_GRID_COLUMN_WIDTH = 150;
-const MIN_LIST_COLUMN_WIDTH = 380;
+const MIN_SHORT_WINDOW_COLUMN_WIDTH = 116;
+const MIN_LIST_COLUMN_WIDTH = 360;
 /** Lets the last row scroll clear of the add button and the selection bar. */
 const FLOATING_CONTROL_HEIGHT = 56;
 
@@ -37,6 +39,9 @@ export function BookList({
     const { spacing } = useAppTheme();
     const [layout] = usePreference(LIBRARY_LAYOUT);
     const padding = useContentPadding(MAX_LIBRARY_WIDTH);
+    const minGridColumnWidth = useIsShortWindow()
+        ? MIN_SHORT_WINDOW_COLUMN_WIDTH
+        : MIN_GRID_COLUMN_WIDTH;
     const listRef = useRef<FlashListRef<Book>>(null);
     useScrollToTop(listRef);
 
@@ -45,7 +50,7 @@ export function BookList({
     const listWidth = useWindowDimensions().width - 2 * paddingHorizontal;
     const columnCount =
         layout === 'grid'
-            ? Math.max(3, Math.floor(listWidth / MIN_GRID_COLUMN_WIDTH))
+            ? Math.max(3, Math.floor(listWidth / minGridColumnWidth))
             : Math.max(1, Math.floor(listWidth / MIN_LIST_COLUMN_WIDTH));
     const coverWidth = Math.floor(listWidth / columnCount - spacing.m);
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
 import { useBookReadingTime } from '@/features/stats/hooks/useBookReadingTime';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDuration, formatPercent } from '@/i18n/format';
 import { useAppTheme } from '@/theme/theme';
 
@@ -19,6 +20,7 @@ export function ContinueCard({ book }: { readonly book: Book }) {
     const { t } = useTranslation('library');
     const { colors } = useAppTheme();
     const navigation = useNavigation();
+    const isCompact = useIsShortWindow();
     const { secondsLeft } = useBookReadingTime(book);
     const timeLeft =
         secondsLeft !== null &&
@@ -36,10 +38,10 @@ export function ContinueCard({ book }: { readonly book: Book }) {
             flexDirection="row"
             alignItems="center"
             gap="m"
-            padding="ms"
+            padding={isCompact ? 's' : 'ms'}
             paddingRight="m"
             marginTop="xs"
-            marginBottom="ms"
+            marginBottom={isCompact ? 'xs' : 'ms'}
             borderRadius="xl"
             overflow="hidden"
         >
@@ -49,20 +51,27 @@ export function ContinueCard({ book }: { readonly book: Book }) {
                 end={{ x: 1, y: 1 }}
                 style={StyleSheet.absoluteFill}
             />
-            <BookCover book={book} width={72} />
-            <Box flex={1} gap="xxs">
-                <Text variant="overline" color="accent">
-                    {t('continue')}
-                </Text>
-                <Text variant="serifTitle" numberOfLines={2}>
-                    {book.title}
-                </Text>
-                {subtitle ? (
-                    <Text variant="caption" numberOfLines={1}>
-                        {subtitle}
+            <BookCover book={book} width={isCompact ? 32 : 72} />
+            <Box flex={1} gap={isCompact ? 'm' : 'ms'} flexDirection={isCompact ? 'row' : 'column'}>
+                <Box flex={isCompact ? 1 : undefined} gap="xxs">
+                    <Text variant="overline" color="accent">
+                        {t('continue')}
                     </Text>
-                ) : null}
-                <Box flexDirection="row" alignItems="center" gap="ms" marginTop="s">
+                    <Text variant="serifTitle" numberOfLines={isCompact ? 1 : 2}>
+                        {book.title}
+                    </Text>
+                    {subtitle && !isCompact ? (
+                        <Text variant="caption" numberOfLines={1}>
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </Box>
+                <Box
+                    flexDirection="row"
+                    alignItems="center"
+                    gap="ms"
+                    flex={isCompact ? 1 : undefined}
+                >
                     <ProgressBar
                         flex={1}
                         minWidth={32}

@@ -11,7 +11,7 @@ import { countBooks } from '@/database/bookListing';
 import { findLastOpenedBook } from '@/database/bookRepository';
 import { ALL_BOOKS } from '@/domain/bookListing';
 import { listGroups } from '@/features/collections/groups';
-import { openImportSheet } from '@/features/import/importSheetStore';
+import { useAddBooks } from '@/features/import/hooks/useAddBooks';
 import { StreakChip } from '@/features/stats/components/StreakChip';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePreference } from '@/hooks/usePreference';
@@ -40,6 +40,7 @@ export function LibraryScreen() {
         dayjs(core.clock.now()).format('dddd, MMMM D'),
     );
     const navigation = useNavigation();
+    const addBooks = useAddBooks();
     const [savedFilter, setFilter] = usePreference(LIBRARY_FILTER);
     const {
         data: overview,
@@ -96,9 +97,7 @@ export function LibraryScreen() {
                     />
                 </EmptyFilter>
             )}
-            floatingButton={
-                <AddButton accessibilityLabel={t('addBooks')} onPress={() => openImportSheet()} />
-            }
+            floatingButton={<AddButton accessibilityLabel={t('addBooks')} onPress={addBooks} />}
         />
     );
 }

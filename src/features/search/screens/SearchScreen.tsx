@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { openImportSheet } from '@/features/import/importSheetStore';
+import { useAddBooks } from '@/features/import/hooks/useAddBooks';
 import { MAX_QUERY_LENGTH } from '@/features/reader/search/searchBook';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -25,6 +25,7 @@ const TYPING_DELAY_MS = 120;
 
 export function SearchScreen() {
     const { t } = useTranslation('search');
+    const addBooks = useAddBooks();
     const navigation = useNavigation();
     const { paddingHorizontal } = useContentPadding();
     const { data: catalog, error, refetch } = useSearchCatalog();
@@ -53,7 +54,7 @@ export function SearchScreen() {
                     title={t('noBooksTitle')}
                     message={t('noBooksMessage')}
                 >
-                    <Button label={t('addBooks')} onPress={() => openImportSheet()} />
+                    <Button label={t('addBooks')} onPress={addBooks} />
                 </EmptyState>
             );
         }

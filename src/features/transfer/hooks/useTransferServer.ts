@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { showErrorToast } from '@/components/toast';
+import { showErrorToast, showToast } from '@/components/toast';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { startTransferServer, type TransferServer } from '../transferServer';
 import type { Upload } from '../uploads';
@@ -28,9 +28,16 @@ function mergeUpload(uploads: readonly Upload[], upload: Upload): Upload[] {
         : [upload, ...uploads];
 }
 
+/** Reports an upload that ends after the user has left its list. */
+function announceUpload({ fileName, state, message }: Upload): void {
+    if (message)
+        showToast(message, { subject: fileName, tone: state === 'failed' ? 'error' : 'success' });
+}
+
 /** Runs the server while the calling screen is in front, on Wi-Fi, and the user has not stopped it. */
 export function useTransferServer(): Transfer {
     const { core, importer, services } = useRuntime();
+    const navigation = useNavigation();
     const isFocused = useIsFocused();
     const { address, refresh: refreshAddress } = useWifiAddress();
     const [server, setServer] = useState<TransferServer | null>(null);
@@ -44,7 +51,10 @@ export function useTransferServer(): Transfer {
             importer,
             services,
             address,
-            onUploadChange: (upload) => setUploads((current) => mergeUpload(current, upload)),
+            onUploadChange(upload) {
+                setUploads((current) => mergeUpload(current, upload));
+                if (!navigation.isFocused()) announceUpload(upload);
+            },
             onLockout: () => setStopReason('lockout'),
             onIdleTimeout: () => setStopReason('idle'),
         });
@@ -64,7 +74,7 @@ export function useTransferServer(): Transfer {
                 () => undefined,
             );
         };
-    }, [address, stopReason, isFocused, core, importer, services]);
+    }, [address, stopReason, isFocused, core, importer, services, navigation]);
 
     function getStatus(): TransferStatus {
         if (address === null) return { kind: 'noWifi' };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { LabelList } from '@/components/LabelList';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { Text } from '@/components/Text';
 import type { Book } from '@/domain/book';
@@ -14,7 +15,8 @@ export function BookDescription({ book }: { readonly book: Book }) {
     const { t } = useTranslation('library');
     const [isExpanded, setIsExpanded] = useState(false);
     const { description } = book;
-    const subjects = [...new Set(book.subjects)];
+    // A work's subjects repeat its fandoms and tags, which have their own section.
+    const subjects = book.work ? [] : book.subjects;
     if (!description && subjects.length === 0) return null;
     const isLong =
         (description?.length ?? 0) > COLLAPSED_DESCRIPTION_LENGTH ||
@@ -32,27 +34,13 @@ export function BookDescription({ book }: { readonly book: Book }) {
                     </Text>
                 ) : null}
                 {subjects.length > 0 && (
-                    <Box
+                    <LabelList
                         aria-label={t('details.subjects')}
-                        flexDirection="row"
-                        flexWrap="wrap"
-                        gap="s"
-                    >
-                        {subjects
-                            .slice(0, isCollapsed ? COLLAPSED_SUBJECT_COUNT : undefined)
-                            .map((subject) => (
-                                <Box
-                                    key={subject}
-                                    maxWidth="100%"
-                                    paddingHorizontal="s"
-                                    paddingVertical="xs"
-                                    borderRadius="m"
-                                    backgroundColor="inset"
-                                >
-                                    <Text variant="small">{subject}</Text>
-                                </Box>
-                            ))}
-                    </Box>
+                        labels={subjects.slice(
+                            0,
+                            isCollapsed ? COLLAPSED_SUBJECT_COUNT : undefined,
+                        )}
+                    />
                 )}
                 {isLong && (
                     <Button
