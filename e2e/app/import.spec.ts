@@ -123,6 +123,16 @@ test('names the cause for each bad file and imports the rest of the batch', asyn
     ]);
 });
 
+test('lists the failure of a long batch first', async ({ page }) => {
+    await launchApp(page);
+    const books = ['Alder', 'Birch', 'Cedar', 'Elm', 'Fir', 'Hazel'].map(buildBook);
+
+    await importThroughSheet(page, [...books, PROGRAM]);
+
+    await expect(page.getByText('Added 6 of 7')).toBeVisible();
+    await expect(page.getByRole('dialog').getByRole('listitem').first()).toContainText('setup.exe');
+});
+
 test('keeps a copy of a duplicate when asked to', async ({ page }) => {
     await launchApp(page);
     await addBook(page, buildBook('Alder'));

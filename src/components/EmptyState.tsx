@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useContentPadding } from '@/hooks/useContentPadding';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { describeError } from '@/i18n/i18n';
 import { useAppTheme } from '@/theme/theme';
@@ -13,6 +14,7 @@ import { Text } from './Text';
 
 /** Below this window height the icon would push a stack of buttons under the tab bar. */
 const MIN_BUTTON_STACK_HEIGHT = 640;
+const ADD_BUTTON_CLEARANCE = 56;
 
 const BUTTON_STACK_PROPS = { width: '100%', maxWidth: 280, marginTop: 'l' } as const;
 const BUTTON_ROW_PROPS = {
@@ -34,12 +36,19 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
     const isShortWindow = useIsShortWindow();
     const { height } = useWindowDimensions();
-    const hasIcon =
-        Children.count(children) > 1 ? height >= MIN_BUTTON_STACK_HEIGHT : !isShortWindow;
+    const { paddingBottom } = useContentPadding();
+    const hasSeveralButtons = Children.count(children) > 1;
+    const hasButtonRow = hasSeveralButtons && isShortWindow;
+    const hasButtonStack = hasSeveralButtons && !isShortWindow;
+    const hasIcon = hasButtonStack ? height >= MIN_BUTTON_STACK_HEIGHT : !isShortWindow;
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !hasIcon && styles.compactContent]}
+            contentContainerStyle={[
+                styles.content,
+                { paddingBottom: paddingBottom + (hasButtonStack ? ADD_BUTTON_CLEARANCE : 0) },
+                !hasIcon && { paddingTop: 0 },
+            ]}
         >
             {hasIcon && (
                 <Box
@@ -66,7 +75,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
                 {message}
             </Text>
             {children ? (
-                <Box gap="s" {...(isShortWindow ? BUTTON_ROW_PROPS : BUTTON_STACK_PROPS)}>
+                <Box gap="s" {...(hasButtonRow ? BUTTON_ROW_PROPS : BUTTON_STACK_PROPS)}>
                     {children}
                 </Box>
             ) : null}
@@ -112,14 +121,5 @@ export function LoadingState({ message }: { readonly message?: string }) {
 }
 
 const styles = StyleSheet.create({
-    // The larger bottom padding clears the tab bar and sets the content at the optical centre.
-    content: {
-        flexGrow: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        padding: 24,
-        paddingBottom: 104,
-    },
-    // Also clears the add button.
-    compactContent: { paddingTop: 0, paddingBottom: 148 },
+    content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
 });

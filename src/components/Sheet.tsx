@@ -71,7 +71,7 @@ function SheetPanel({
             containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
             backgroundStyle={{
                 backgroundColor: colors.surface,
-                borderColor: colors.border,
+                borderColor: colors.track,
                 borderWidth: 1,
                 borderBottomWidth: 0,
                 borderTopLeftRadius: 20,

@@ -100,6 +100,9 @@ button {
     outline: 2px solid var(--accent);
     outline-offset: 2px;
 }
+#pin:focus-visible {
+    outline-offset: -2px;
+}
 #pin {
     width: 100%;
     padding: 12px;

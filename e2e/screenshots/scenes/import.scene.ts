@@ -77,7 +77,9 @@ test('archive contents', async ({ page }) => {
     await captureScreen(page, 'archive');
     await getButton(page, 'Back').click();
 
-    await importThroughSheet(page, [{ name: 'Nothing.zip', bytes: buildZip({}) }]);
-    await page.getByText('Nothing to import').waitFor();
-    await captureScreen(page, 'archive-empty');
+    await importThroughSheet(page, [
+        { name: 'Programs.zip', bytes: buildZip({ [PROGRAM.name]: PROGRAM.bytes }) },
+    ]);
+    await page.getByText(/^Inkleaf can’t read any/).waitFor();
+    await captureScreen(page, 'archive-unsupported');
 });

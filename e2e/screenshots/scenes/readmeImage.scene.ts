@@ -41,6 +41,7 @@ test('README image', async ({ page, browser }) => {
     const reader = await takeScreenshot();
 
     await pressBarButton(page, 'Appearance');
+    await waitUntilIdle(page);
     await page.getByRole('radio', { name: 'Dark' }).click();
     const appearance = await takeScreenshot();
 

@@ -1,7 +1,7 @@
 import { navigateTo, operateControl, test } from '../../support/app';
 import { getButton } from '../../support/library';
 import { captureScreen } from '../support/capture';
-import { launchSampleLibrary } from '../support/sampleLibrary';
+import { executeStatements, launchSampleLibrary } from '../support/sampleLibrary';
 
 const SIMPLE_SCREENS = [
     ['DefaultAppearance', 'settings-default-appearance'],
@@ -25,6 +25,7 @@ test('settings, sync and backup', async ({ page }) => {
     await page.getByRole('heading', { name: 'Up to date' }).waitFor();
     await captureScreen(page, 'sync-on');
     await operateControl(page, 'cloudMode', 'quotaExceeded');
+    await executeStatements(page, ['UPDATE books SET favorite = 1, modifiedAt = modifiedAt + 1']);
     await getButton(page, 'Sync now').click();
     await page.getByRole('heading', { name: 'Sync paused' }).waitFor();
     await captureScreen(page, 'sync-paused');

@@ -1,6 +1,5 @@
 import { test } from '../../support/app';
 import { getButton, submitName } from '../../support/library';
-import { closeOverlay } from '../../support/reader';
 import { captureScreen } from '../support/capture';
 import { executeStatements, launchSampleLibrary } from '../support/sampleLibrary';
 
@@ -23,11 +22,10 @@ test('search and statistics', async ({ page }) => {
     await field.fill('');
     await captureScreen(page, 'search-recent');
 
-    await page.evaluate(() => {
-        const { searchIndexer } = window.inkleafPreview!.runtime;
-        searchIndexer.indexPendingBooks = async () => undefined;
-    });
-    await executeStatements(page, ['UPDATE books SET isIndexed = 0 WHERE favorite']);
+    // A book whose content has no converted text yet stays in the indexing state.
+    await executeStatements(page, [
+        `UPDATE books SET isIndexed = 0, contentId = id || '-pending' WHERE favorite`,
+    ]);
     await field.fill('salt');
     await page.getByText(/^Found in/).waitFor();
     await captureScreen(page, 'search-indexing');
@@ -49,7 +47,7 @@ test('collections', async ({ page }) => {
     await getButton(page, 'New tag').click();
     await submitName(page, 'Cozy');
     await captureScreen(page, 'collections-name-error');
-    await closeOverlay(page);
+    await getButton(page, 'Cancel').click();
 
     await getButton(page, 'Journeys, 3 books').click();
     await captureScreen(page, 'collection');

@@ -7,9 +7,11 @@ import { ImportTaskRow } from './ImportTaskRow';
 
 /** The sheet is not a virtualised list, so a larger batch shows only the rows that matter most. */
 const MAX_ROW_COUNT = 40;
+/** In a longer list a failure could be scrolled out of view, so failures and running tasks come first. */
+const MAX_UNSORTED_ROW_COUNT = 6;
 
 function selectVisibleTasks(tasks: readonly ImportTask[]): readonly ImportTask[] {
-    if (tasks.length <= MAX_ROW_COUNT) return tasks;
+    if (tasks.length <= MAX_UNSORTED_ROW_COUNT) return tasks;
     const failed = tasks.filter(({ outcome }) => outcome?.kind === 'failed');
     const running = tasks.filter(({ outcome }) => outcome === null);
     const finished = tasks.filter(({ outcome }) => outcome && outcome.kind !== 'failed');

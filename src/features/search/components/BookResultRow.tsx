@@ -33,7 +33,10 @@ export function BookResultRow({
                     {entry.title}
                 </Text>
                 {details ? (
-                    <Text variant="caption" numberOfLines={2}>
+                    <Text
+                        variant="caption"
+                        numberOfLines={entry.textState === 'notSearchable' ? 2 : 1}
+                    >
                         {details}
                     </Text>
                 ) : null}

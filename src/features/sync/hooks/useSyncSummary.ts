@@ -23,6 +23,7 @@ export function useSyncSummary() {
     const wording = phase === 'idle' && data?.pendingCount ? 'waiting' : phase;
     return {
         phase,
+        hasWaitingChanges: wording === 'waiting',
         counters: data,
         label: t(`phases.${wording !== 'waiting' && isPausedPhase(wording) ? 'paused' : wording}`),
         explanation: t(`explanations.${wording}`, { provider }),

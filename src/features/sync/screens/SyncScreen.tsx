@@ -40,6 +40,7 @@ const PHASE_ICONS: Record<Exclude<SyncPhase, PausedPhase> | 'paused', PhaseIcon>
     retrying: { icon: CloudAlert, iconColor: 'accent' },
     paused: { icon: CloudAlert, iconColor: 'error' },
 };
+const WAITING_ICON: PhaseIcon = { icon: CloudUpload, iconColor: 'secondary' };
 
 function formatSyncTime(t: TFunction<'sync'>, syncedAt: number | null, now: number): string {
     if (syncedAt === null) return t('never');
@@ -52,12 +53,14 @@ function formatSyncTime(t: TFunction<'sync'>, syncedAt: number | null, now: numb
 export function SyncScreen() {
     const { t } = useTranslation('sync');
     const { core, syncController } = useRuntime();
-    const { phase, counters, label, explanation } = useSyncSummary();
+    const { phase, hasWaitingChanges, counters, label, explanation } = useSyncSummary();
     const isOff = isOffPhase(phase);
     return (
         <ScrollScreen title={t('title')} hasBackButton>
             <SummaryCard
-                {...PHASE_ICONS[isPausedPhase(phase) ? 'paused' : phase]}
+                {...(hasWaitingChanges
+                    ? WAITING_ICON
+                    : PHASE_ICONS[isPausedPhase(phase) ? 'paused' : phase])}
                 title={isOff ? t('offTitle') : label}
                 message={explanation}
             >

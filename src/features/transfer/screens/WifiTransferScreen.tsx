@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { Text } from '@/components/Text';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AddressCard } from '../components/AddressCard';
 import { DevicePair } from '../components/DevicePair';
 import { UploadRow } from '../components/UploadRow';
@@ -20,13 +21,27 @@ export function WifiTransferScreen() {
     const { t } = useTranslation('transfer');
     const { status, uploads, start, stop } = useTransferServer();
     const padding = useContentPadding(MAX_WIDTH);
+    const isShortWindow = useIsShortWindow();
+    const isRunning = status.kind === 'running';
+    const hasFooter = isRunning && !isShortWindow;
     return (
-        <Screen title={t('title')} hasBackButton maxWidth={MAX_WIDTH}>
+        <Screen
+            title={t('title')}
+            hasBackButton
+            maxWidth={MAX_WIDTH}
+            actions={
+                isRunning &&
+                isShortWindow && (
+                    <Button variant="text" icon={Power} label={t('stop')} onPress={stop} />
+                )
+            }
+        >
             <ScrollView
                 contentContainerStyle={{
                     flexGrow: 1,
                     gap: 20,
-                    paddingVertical: 12,
+                    paddingTop: 12,
+                    paddingBottom: hasFooter ? 12 : padding.paddingBottom,
                     paddingHorizontal: padding.paddingHorizontal,
                 }}
             >
@@ -51,14 +66,14 @@ export function WifiTransferScreen() {
                 )}
                 {status.kind === 'running' && (
                     <>
-                        <DevicePair />
+                        {!isShortWindow && <DevicePair />}
                         <Text color="secondary" textAlign="center">
                             {t('instructions')}
                         </Text>
                         <AddressCard url={status.url} pin={status.pin} />
                     </>
                 )}
-                {(status.kind === 'running' || uploads.length > 0) && (
+                {(isRunning || uploads.length > 0) && (
                     <SettingsGroup title={t('receivedFiles')}>
                         {uploads.map((upload) => (
                             <UploadRow key={upload.id} upload={upload} />
@@ -71,11 +86,11 @@ export function WifiTransferScreen() {
                     </SettingsGroup>
                 )}
             </ScrollView>
-            <Box paddingTop="s" style={padding}>
-                {status.kind === 'running' && (
+            {hasFooter && (
+                <Box paddingTop="s" style={padding}>
                     <Button icon={Power} label={t('stop')} onPress={stop} />
-                )}
-            </Box>
+                </Box>
+            )}
         </Screen>
     );
 }
