@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Control } from './controls';
+import { groupControls } from './panelSections';
 
 export const PREVIEW_READY_EVENT = 'inkleaf-preview-ready';
 
@@ -17,10 +18,10 @@ function ControlRow({ control }: { readonly control: Control }) {
         return <button onClick={() => void control.run()}>{control.label}</button>;
     if (control.kind === 'display') {
         return (
-            <>
-                <h2>{control.label}</h2>
+            <figure>
+                <figcaption>{control.label}</figcaption>
                 <div ref={(container) => container?.replaceChildren(control.element)} />
-            </>
+            </figure>
         );
     }
     const { label, state, options } = control;
@@ -69,7 +70,14 @@ export function DeviceFrame({ appUrl }: { readonly appUrl: string }) {
                 src={appUrl}
                 style={DEVICE_SIZES[deviceName]}
             />
-            <aside className="frame-panel">
+            <aside
+                className="frame-panel"
+                onKeyDown={({ key }) =>
+                    frameRef.current?.contentWindow?.dispatchEvent(
+                        new KeyboardEvent('keydown', { key }),
+                    )
+                }
+            >
                 <h1>Inkleaf preview</h1>
                 <p>The phone app with stand-ins for the device. Escape is the back button.</p>
                 <label>
@@ -83,8 +91,13 @@ export function DeviceFrame({ appUrl }: { readonly appUrl: string }) {
                         ))}
                     </select>
                 </label>
-                {controls.map((control) => (
-                    <ControlRow key={control.id} control={control} />
+                {groupControls(controls).map((section) => (
+                    <section key={section.title}>
+                        <h2>{section.title}</h2>
+                        {section.controls.map((control) => (
+                            <ControlRow key={control.id} control={control} />
+                        ))}
+                    </section>
                 ))}
             </aside>
         </div>

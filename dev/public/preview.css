@@ -53,7 +53,7 @@ body {
         sans-serif;
 }
 .frame-device {
-    max-width: calc(100vw - 400px);
+    max-width: calc(100vw - 420px);
     max-height: calc(100vh - 64px);
     border: 12px solid #1c1917;
     border-radius: 36px;
@@ -61,7 +61,7 @@ body {
 }
 .frame-panel {
     box-sizing: border-box;
-    width: 280px;
+    width: 300px;
     max-height: 100%;
     padding: 20px;
     overflow-y: auto;
@@ -93,6 +93,21 @@ body {
     font: inherit;
     cursor: pointer;
 }
+.frame-panel select {
+    width: 146px;
+}
+.frame-panel section {
+    margin-top: 12px;
+    border-top: 1px solid #e0d9cc;
+}
+.frame-panel figure {
+    margin: 6px 0;
+    overflow-wrap: anywhere;
+}
+.frame-panel figcaption {
+    color: #57534e;
+    font-size: 12px;
+}
 .frame-panel button {
     width: 100%;
     margin: 4px 0;
@@ -104,8 +119,8 @@ body {
     accent-color: #9a4a24;
 }
 .frame-panel h2 {
-    margin: 14px 0 6px;
-    color: #57534e;
+    margin: 12px 0 4px;
+    color: #9a4a24;
     font-size: 12px;
     letter-spacing: 0.8px;
     text-transform: uppercase;
