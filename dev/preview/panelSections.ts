@@ -3,7 +3,7 @@ import type { Control } from './controls';
 const CONTROL_IDS_BY_SECTION: Readonly<Record<string, readonly string[]>> = {
     System: ['offline', 'locked', 'crashWebViews'],
     Sharing: ['shareFile', 'systemOutput'],
-    Widget: ['widget'],
+    Widget: ['widget', 'openLink'],
     Listening: [
         'voices',
         'spokenText',
