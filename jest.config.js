@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
     'approx-string-match',
     'expo',
     'lucide-react-native',
+    'open-dyslexic',
     'react-native',
     'standard-navigation',
 ];
