@@ -55,10 +55,25 @@ test('reads HTML in the encoding that it declares', async ({ convertFile }) => {
     expect(inspection.metadata.title).toBe('Метель');
 });
 
-test('prefers a byte order mark to a stale HTML declaration', async ({ convertFile }) => {
-    const { text } = await convertFile('\ufeff<meta charset="windows-1251"><p>Метель', 'page.html');
+for (const [declaredEncoding, actualEncoding, bytes] of [
+    ['windows-1251', 'UTF-8', Buffer.from(RUSSIAN)],
+    ['utf-8', 'windows-1251', encodeText(RUSSIAN, 'windows-1251')],
+] as const) {
+    test(`reads HTML in ${actualEncoding} that declares ${declaredEncoding}`, async ({
+        convertFile,
+    }) => {
+        const head = Buffer.from(`<meta charset="${declaredEncoding}"><p>`);
 
-    expect(text.trim()).toBe('Метель');
+        const { text } = await convertFile(Buffer.concat([head, bytes]), 'page.html');
+
+        expect(text.trim()).toBe(RUSSIAN.trim());
+    });
+}
+
+test('prefers a byte order mark to a stale HTML declaration', async ({ convertFile }) => {
+    const bytes = Buffer.from('\ufeff<meta charset="windows-1251"><p>Метель', 'utf16le');
+
+    expect((await convertFile(bytes, 'page.html')).text.trim()).toBe('Метель');
 });
 
 test('ignores a declaration of UTF-16 in HTML that is not in it', async ({ convertFile }) => {

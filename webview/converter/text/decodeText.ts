@@ -1,6 +1,5 @@
 import { loadModule } from '../loadModule';
-
-const UTF8_SAMPLE_SIZE = 1024 ** 2;
+import { isMostlyValidUtf8 } from './isMostlyValidUtf8';
 
 export async function listLikelyEncodings(bytes: Uint8Array): Promise<string[]> {
     const detector = await loadModule<typeof import('./detectEncodings')>('encodings');
@@ -12,13 +11,6 @@ function findMarkedEncoding([first, second, third]: Uint8Array): string | undefi
     if (first === 0xff && second === 0xfe) return 'utf-16le';
     if (first === 0xfe && second === 0xff) return 'utf-16be';
     return first === 0xef && second === 0xbb && third === 0xbf ? 'utf-8' : undefined;
-}
-
-/** The detector rules UTF-8 out for one damaged byte, and takes 100 ms to load. */
-function isMostlyValidUtf8(bytes: Uint8Array): boolean {
-    const sample = new TextDecoder().decode(bytes.subarray(0, UTF8_SAMPLE_SIZE));
-    const nonAsciiText = sample.replace(/[\0-\x7f]+/g, '');
-    return nonAsciiText.replaceAll('\uFFFD', '').length > nonAsciiText.length / 2;
 }
 
 function isSupportedEncoding(encoding: string): boolean {
@@ -33,6 +25,7 @@ export async function decodeText(bytes: Uint8Array, declaredEncoding?: string): 
     const encoding =
         findMarkedEncoding(bytes) ??
         (declaredEncoding && isSupportedEncoding(declaredEncoding) ? declaredEncoding : null) ??
+        // The detector rules UTF-8 out for one damaged byte, and is slow to load.
         (isMostlyValidUtf8(bytes) ? 'utf-8' : (await listLikelyEncodings(bytes))[0]);
     return new TextDecoder(encoding).decode(bytes);
 }

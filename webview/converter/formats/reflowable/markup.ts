@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/errors';
+import { isMostlyValidUtf8 } from '../../text/isMostlyValidUtf8';
 import { toByteString } from './byteString';
 
 const XML_DECLARATION = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)/i;
@@ -16,9 +17,14 @@ export function findXmlEncoding(bytes: Uint8Array): string | undefined {
     return matchEncoding(bytes, XML_DECLARATION);
 }
 
-/** Returns the encoding that an XML declaration or a meta element names. */
+/**
+ * Returns the encoding that an XML declaration or a meta element names. Editors leave the
+ * declaration when they convert a file to or from UTF-8, so the bytes decide that case.
+ */
 export function findDeclaredEncoding(bytes: Uint8Array): string | undefined {
-    return findXmlEncoding(bytes) ?? matchEncoding(bytes, META_DECLARATION);
+    if (isMostlyValidUtf8(bytes)) return 'utf-8';
+    const encoding = findXmlEncoding(bytes) ?? matchEncoding(bytes, META_DECLARATION);
+    return encoding?.toLowerCase() === 'utf-8' ? undefined : encoding;
 }
 
 /** Returns the root element. Throws `fileDamaged` if `source` is not well-formed. */
