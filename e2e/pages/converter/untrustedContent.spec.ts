@@ -2,7 +2,7 @@ import { buildEpub } from '@dev/fixtures/epubBuilder';
 import { buildFb2 } from '@dev/fixtures/fb2File';
 import { buildMobi, buildPalmDoc } from '@dev/fixtures/mobiFile';
 import { buildDocx, buildPptx, buildXlsx } from '@dev/fixtures/officeFiles';
-import { escapeHtml } from '@webview/converter/formats/reflowable/escapeHtml';
+import { escapeHtml } from '@webview/converter/text/escapeHtml';
 import { expect, test } from './converterTest';
 
 /** The book's own log line, or Chromium's report of a request that the page's policy stopped. */

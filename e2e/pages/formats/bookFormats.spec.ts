@@ -39,6 +39,12 @@ test('reads an FB2 file with HTML entities and a bare ampersand', async ({ conve
     expect(text.trim()).toBe('Q & A — 1 < 2');
 });
 
+test('reads an FB2 file with overlapping and unclosed elements', async ({ convertFile }) => {
+    const body = '<body><p><emphasis>One</p><p>Two</emphasis><br> three</p></body>';
+
+    expect((await convertFile(buildFb2(body), 'book.fb2')).text).toBe('One\nTwo three\n');
+});
+
 test('refuses a truncated FB2 file as damaged', async ({ convertFile }) => {
     await expect(convertFile(buildFb2(FB2_BODY).slice(0, -30), 'book.fb2')).rejects.toMatchObject({
         code: 'fileDamaged',

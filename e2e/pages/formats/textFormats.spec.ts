@@ -39,6 +39,14 @@ test('reads UTF-16 without a byte order mark', async ({ convertFile }) => {
     expect(text.trim()).toBe(`${LONG_PARAGRAPH}Café`);
 });
 
+test('refuses a text file that is in no known encoding', async ({ convertFile }) => {
+    const bytes = Uint8Array.from({ length: 1000 }, (_, index) => (index * 37) % 256);
+
+    await expect(convertFile(bytes, 'book.txt')).rejects.toMatchObject({
+        code: 'formatUnsupported',
+    });
+});
+
 test('loses only one character of a UTF-8 file with a damaged byte', async ({ convertFile }) => {
     const bytes = Buffer.concat([Buffer.from(RUSSIAN), Buffer.of(0xff), Buffer.from(RUSSIAN)]);
 

@@ -3,8 +3,8 @@ import type { SourceArchiveEntry } from '../sourceBook';
 
 const MEBIBYTE = 1024 ** 2;
 
-export const MAX_ENTRY_COUNT = 50_000;
-export const MAX_EXPANDED_SIZE = 8192 * MEBIBYTE;
+const MAX_ENTRY_COUNT = 50_000;
+const MAX_EXPANDED_SIZE = 8192 * MEBIBYTE;
 export const MAX_DICTIONARY_SIZE = 128 * MEBIBYTE;
 export const MAX_IN_MEMORY_ENTRY_SIZE = 128 * MEBIBYTE;
 

@@ -83,7 +83,7 @@ function findRemScale(rules: readonly CSSRule[]): number {
     return 1;
 }
 
-export function isPreformattedStyle(style: CSSStyleDeclaration): boolean {
+function isPreformattedStyle(style: CSSStyleDeclaration): boolean {
     return /^(pre|break-spaces)/.test(style.whiteSpace);
 }
 

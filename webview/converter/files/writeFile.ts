@@ -1,6 +1,6 @@
 import type { FileWrite } from '@webview/protocol/converterEvents';
 import { callApp } from '../appClient';
-import { toByteString } from '../formats/reflowable/byteString';
+import { toByteString } from '../text/byteString';
 import type { SourceData } from '../sourceBook';
 import type { Bytes } from './loadBytes';
 

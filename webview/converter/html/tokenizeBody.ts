@@ -1,5 +1,5 @@
 import type { Anchor } from '@/domain/content';
-import { escapeHtml } from '../formats/reflowable/escapeHtml';
+import { escapeHtml } from '../text/escapeHtml';
 import { cleanLabel, removeUnstorableCharacters } from '../text/cleanText';
 import { VOID_ELEMENTS } from './parseHtml';
 import { escapeText, type Token } from './tokens';

@@ -1,5 +1,5 @@
 import { RESOURCE_URL_PREFIX } from '@/domain/content';
-import { escapeHtml } from '../formats/reflowable/escapeHtml';
+import { escapeHtml } from '../text/escapeHtml';
 
 export interface OpenToken {
     readonly kind: 'open';

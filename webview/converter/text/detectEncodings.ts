@@ -39,8 +39,10 @@ export function detectEncodings(bytes: Uint8Array): string[] {
     // ASCII tells nothing, so the sample starts near the first other byte, at an even offset.
     const firstNonAsciiOffset = bytes.findIndex((byte) => byte > 0x7f);
     const offset = Math.max(0, firstNonAsciiOffset - (firstNonAsciiOffset % 2) - SAMPLE_LEAD_SIZE);
+    // Zeros that pad the end of a file would make it count as binary.
+    const endOffset = bytes.findLastIndex((byte) => byte !== 0) + 2;
     return chardet
-        .detectAll(bytes.subarray(offset), {
+        .detectAll(bytes.subarray(offset, endOffset), {
             maxBytes: SAMPLE_SIZE,
             includeEncodings: Object.keys(ENCODING_LABELS),
             compatNames: false,

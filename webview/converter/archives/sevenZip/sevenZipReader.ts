@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import type { StoredFile } from '../../files/storedFile';
-import { fromByteString, toByteString } from '../../formats/reflowable/byteString';
+import { fromByteString, toByteString } from '../../text/byteString';
 import { normalizeEntryPath, type ArchiveReader } from '../archive';
 import {
     assertWithinLimit,

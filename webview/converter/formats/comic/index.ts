@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import type { OpenBook } from '../../sourceBook';
 import { createPageChapters } from '../pageChapters';
+import { findXmlEncoding } from '../reflowable/markup';
 import { parseComicInfo } from './comicInfo';
 import { buildDirectoryToc, findImageType, listPagePaths } from './comicPages';
 
@@ -18,9 +19,8 @@ export const openBook: OpenBook = async ({ openArchive, decodeText }) => {
         throw new AppError('fileDamaged', `none of ${entryPaths.length} entries is an image`);
     }
     const infoPath = entryPaths.find((path) => COMIC_INFO_PATTERN.test(path));
-    const info = parseComicInfo(
-        infoPath ? await decodeText(await archive.readEntry(infoPath)) : '',
-    );
+    const infoBytes = infoPath ? await archive.readEntry(infoPath) : new Uint8Array();
+    const info = parseComicInfo(await decodeText(infoBytes, findXmlEncoding(infoBytes) ?? 'utf-8'));
 
     return {
         metadata: { ...info.metadata, pageCount: pagePaths.length },

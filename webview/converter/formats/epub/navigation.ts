@@ -3,7 +3,8 @@ import { resolveReference } from '../../paths';
 import type { SourceTocEntry } from '../../sourceBook';
 import type { EpubContainer } from './container';
 import type { PackageDocument } from './packageDocument';
-import { getAttribute, getText, hasToken, listChildren, parseXml } from './xml';
+import { findChildren } from '../reflowable/markup';
+import { getAttribute, getText, hasToken, parseXml } from './xml';
 
 function resolveHref(reference: string, basePath: string): string {
     const target = reference ? resolveReference(reference, basePath) : null;
@@ -11,7 +12,7 @@ function resolveHref(reference: string, basePath: string): string {
 }
 
 function readNavList(list: Element | null, navPath: string): SourceTocEntry[] {
-    return listChildren(list, 'li').map((item) => {
+    return findChildren(list, 'li').map((item) => {
         const childList = item.querySelector('ol, ul');
         childList?.remove();
         const link = item.querySelector('a');
@@ -31,9 +32,9 @@ async function readNav(container: EpubContainer, navPath: string): Promise<Sourc
 }
 
 function readNavPoints(parent: Element | null, ncxPath: string): SourceTocEntry[] {
-    return listChildren(parent, 'navPoint').map((point) => ({
-        label: getText(listChildren(point, 'navLabel')[0]),
-        href: resolveHref(getAttribute(listChildren(point, 'content')[0], 'src'), ncxPath),
+    return findChildren(parent, 'navPoint').map((point) => ({
+        label: getText(findChildren(point, 'navLabel')[0]),
+        href: resolveHref(getAttribute(findChildren(point, 'content')[0], 'src'), ncxPath),
         children: readNavPoints(point, ncxPath),
     }));
 }

@@ -37,7 +37,3 @@ export function hasToken(element: Element, attributeName: string, token: string)
 export function getText(element: Element | null | undefined): string {
     return cleanLabel(element?.textContent);
 }
-
-export function listChildren(parent: Element | null | undefined, localName: string): Element[] {
-    return Array.from(parent?.children ?? []).filter((child) => child.localName === localName);
-}

@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
-import { fromByteString, toByteString } from '../reflowable/byteString';
+import { fromByteString, toByteString } from '../../text/byteString';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { findChildren, findDeclaredEncoding } from '../reflowable/markup';

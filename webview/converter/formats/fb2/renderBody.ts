@@ -1,4 +1,4 @@
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { escapeHtml } from '../../text/escapeHtml';
 import { findChildren } from '../reflowable/markup';
 
 const NOTES_BODY_NAMES = ['notes', 'comments', 'footnotes'];

@@ -1,5 +1,5 @@
 import { parseHtml } from '../../html/parseHtml';
-import { toByteString } from '../reflowable/byteString';
+import { toByteString } from '../../text/byteString';
 import { memoize } from '../reflowable/memoize';
 import { MobiParser } from './mobiParser';
 import { convertToc, getSectionPath } from './sections';

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import type { Bytes } from '../../files/loadBytes';
-import { toByteString } from '../reflowable/byteString';
+import { toByteString } from '../../text/byteString';
 
 const NAME_SIZE = 32;
 const SIGNATURE_OFFSET = 60;

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { escapeHtml } from '../../text/escapeHtml';
 import { findChildren } from '../reflowable/markup';
 import { getRelationshipId } from '../reflowable/officePackage';
 import { listParagraphs, renderParagraphs, renderRuns } from './renderText';

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { isMostlyValidUtf8 } from '../../text/isMostlyValidUtf8';
-import { toByteString } from './byteString';
+import { toByteString } from '../../text/byteString';
 
 const XML_DECLARATION = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)/i;
 const META_DECLARATION = /<meta[^>]*charset\s*=\s*["']?([\w.:-]+)/i;

@@ -82,7 +82,7 @@ function groupNodes(body: HTMLElement, headings: ReadonlySet<Node>): Node[][] {
 }
 
 /** Points each `#id` link at the chapter that holds its target. */
-export function linkChapters(chapters: readonly { path: string; root: ParentNode }[]): void {
+function linkChapters(chapters: readonly { path: string; root: ParentNode }[]): void {
     const pathById = new Map<string, string>();
     for (const { path, root } of chapters) {
         for (const target of root.querySelectorAll('[id], a[name]')) {

@@ -1,5 +1,5 @@
 import { parseHtml } from '../../html/parseHtml';
-import { fromByteString, toByteString } from '../reflowable/byteString';
+import { fromByteString, toByteString } from '../../text/byteString';
 import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { getCollapsedText } from '../reflowable/markup';

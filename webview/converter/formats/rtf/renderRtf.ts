@@ -1,5 +1,5 @@
-import { fromByteString } from '../reflowable/byteString';
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { fromByteString } from '../../text/byteString';
+import { escapeHtml } from '../../text/escapeHtml';
 import { applyControlWord, createDefaultFormatting } from './formatting';
 import { HtmlWriter } from './htmlWriter';
 import { findControlWord, findGroup, getDestination, isControlWord, joinText } from './parseGroups';

@@ -1,5 +1,5 @@
 import { findChapterHeadings } from '../reflowable/chapterHeadings';
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { escapeHtml } from '../../text/escapeHtml';
 import { MAX_CHAPTER_LENGTH } from '../reflowable/limits';
 import {
     getAozoraHeadingLevel,

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { escapeHtml } from '../../text/escapeHtml';
 import type { Cell, Sheet } from './parseSheet';
 
 /** A phone shows about this many columns. Each row of a wider sheet becomes a list of fields. */

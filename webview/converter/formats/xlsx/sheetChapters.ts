@@ -1,6 +1,6 @@
 import type { SourceChapter } from '../../sourceBook';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
-import { escapeHtml } from '../reflowable/escapeHtml';
+import { escapeHtml } from '../../text/escapeHtml';
 import { MAX_CELL_COUNT } from '../reflowable/limits';
 import { memoize } from '../reflowable/memoize';
 import type { OfficePackage } from '../reflowable/officePackage';
