@@ -64,8 +64,10 @@ function updateTitles(page: Page, { hasLongTitles }: Variant): Promise<void> {
 
 export async function applyVariant(page: Page, variant: Variant): Promise<void> {
     const session = await page.context().newCDPSession(page);
+    // On the web the safe-area frame is measured only when the insets change, and `onLayout` misses
+    // a change of padding alone. So the window is resized both before and after the insets.
+    await page.setViewportSize({ ...variant.viewport, width: variant.viewport.width - 1 });
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
-    // On the web a change of padding alone fires no `onLayout`, so the insets must apply first.
     await waitUntilIdle(page);
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
