@@ -3,7 +3,7 @@ import { IN_JSON_ARRAY, insertRows, upsertRow } from './sql';
 import { CHUNK_ID_STRIDE } from './textChunkRepository';
 
 /** Enough merging to keep up with one batch of entries. */
-const MERGE_PAGE_COUNT = 100;
+const MERGE_PAGE_COUNT = 36;
 
 export interface IndexProgress {
     readonly bookNumber: number;

@@ -15,8 +15,8 @@ import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { appendOverlap, toIndexText } from './indexText';
 
-/** About 100 KB of text: the longest that the reader can wait for the content database. */
-const CHUNKS_PER_BATCH = 48;
+/** About 32 KB of text: the longest that the reader can wait for the content database. */
+const CHUNKS_PER_BATCH = 16;
 
 export interface SearchIndexer {
     /** Why indexing stopped, until it next succeeds. */
