@@ -1,4 +1,4 @@
-export const FILES_DIRECTORY = 'files';
+const FILES_DIRECTORY = 'files';
 
 /** The service worker serves the file store below this URL path. */
 export const FILES_URL_PREFIX = '/files/';

@@ -11,8 +11,6 @@ import { driveJob, INTERRUPTED, type JobRun } from './driveJob';
 import { createCancelledError, createJobQueue } from './jobQueue';
 import { createPageMount, type ConverterHostPort } from './pageMount';
 
-export { CONVERTER_VERSION } from './converterVersion';
-
 export interface HostedConverter extends Converter {
     readonly host: ConverterHostPort;
 }

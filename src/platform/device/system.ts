@@ -15,7 +15,7 @@ import type { AppLifecycleState, SystemServices } from '../system';
 import { createDeviceBrightness } from './brightness';
 import { DeviceLocalPageView } from './DeviceLocalPageView';
 
-export function toUnsubscribe(subscription: { remove(): void }): Unsubscribe {
+function toUnsubscribe(subscription: { remove(): void }): Unsubscribe {
     return () => subscription.remove();
 }
 
