@@ -64,30 +64,30 @@ export async function clearSearchIndex(executor: SqlExecutor): Promise<void> {
 }
 
 /**
- * Returns the hits of the newest book before `beforeBookNumber`. It seeks in the index, so its cost
+ * Returns the hits of the first book from `minBookNumber`. It seeks in the index, so its cost
  * does not grow with the number of hits. A prefix query has no such seek: use `scanBookHits`.
  */
 export async function seekBookHits(
     executor: SqlExecutor,
     expression: string,
-    beforeBookNumber: number,
+    minBookNumber: number,
     chunkLimit: number,
 ): Promise<BookHits | null> {
-    const lastHit = await executor.selectOne<{ chunkId: number }>(
-        'SELECT rowid AS chunkId FROM search_index WHERE search_index MATCH ? AND rowid < CAST(? AS INTEGER) ORDER BY rowid DESC LIMIT 1',
-        [expression, beforeBookNumber * CHUNK_ID_STRIDE],
+    const firstHit = await executor.selectOne<{ chunkId: number }>(
+        'SELECT rowid AS chunkId FROM search_index WHERE search_index MATCH ? AND rowid >= CAST(? AS INTEGER) ORDER BY rowid LIMIT 1',
+        [expression, minBookNumber * CHUNK_ID_STRIDE],
     );
-    if (!lastHit) return null;
-    const bookNumber = Math.floor(lastHit.chunkId / CHUNK_ID_STRIDE);
+    if (!firstHit) return null;
+    const bookNumber = Math.floor(firstHit.chunkId / CHUNK_ID_STRIDE);
     const rows = await executor.selectAll<{ chunkId: number }>(
         `SELECT rowid AS chunkId FROM search_index
          WHERE search_index MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) ORDER BY rowid LIMIT ?`,
-        [expression, bookNumber * CHUNK_ID_STRIDE, lastHit.chunkId, chunkLimit],
+        [expression, firstHit.chunkId, (bookNumber + 1) * CHUNK_ID_STRIDE - 1, chunkLimit],
     );
     return { bookNumber, chunkIds: rows.map((row) => row.chunkId) };
 }
 
-/** Returns the hits of every book, newest first, from one pass over the index. */
+/** Returns the hits of every book from one pass over the index. */
 export async function scanBookHits(
     executor: SqlExecutor,
     expression: string,
@@ -97,7 +97,7 @@ export async function scanBookHits(
         `SELECT bookNumber, (SELECT json_group_array(value) FROM (SELECT value FROM json_each(allChunkIds) LIMIT ?)) AS chunkIds
          FROM (SELECT rowid / ${CHUNK_ID_STRIDE} AS bookNumber, json_group_array(rowid) AS allChunkIds
                FROM search_index WHERE search_index MATCH ? GROUP BY bookNumber)
-         ORDER BY bookNumber DESC`,
+         ORDER BY bookNumber`,
         [chunkLimit, expression],
     );
     return rows.map((row) => ({ ...row, chunkIds: JSON.parse(row.chunkIds) as number[] }));

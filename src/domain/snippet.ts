@@ -16,12 +16,17 @@ export function flattenText(text: string): string {
     return text.replaceAll('\u00AD', '').replace(SPACING_PATTERN, ' ');
 }
 
+/** Like `flattenText`, with a separator after a line that has no closing punctuation, such as a heading. */
+function flattenContext(text: string): string {
+    return flattenText(text.replace(/([^\s.,:;!?…'"’”»)—。」\uFFFC])\n+(?=.)/g, '$1 · '));
+}
+
 /** Cuts the context of the match from `start` to `end` at word boundaries, and marks each cut. */
 export function createSnippet(text: string, start: number, end: number): Snippet {
     const contextStart = Math.max(0, start - CONTEXT_BEFORE_LENGTH);
     const contextEnd = end + CONTEXT_AFTER_LENGTH;
-    const before = flattenText(text.slice(contextStart, start));
-    const after = flattenText(text.slice(end, contextEnd));
+    const before = flattenContext(text.slice(contextStart, start));
+    const after = flattenContext(text.slice(end, contextEnd));
     return {
         before:
             contextStart > 0
@@ -30,7 +35,7 @@ export function createSnippet(text: string, start: number, end: number): Snippet
         match: flattenText(text.slice(start, end)),
         after:
             contextEnd < text.length
-                ? `${after.replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`
+                ? `${after.replace(/[.,:;]? \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`
                 : after.trimEnd(),
     };
 }

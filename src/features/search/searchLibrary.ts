@@ -16,7 +16,6 @@ const MAX_SNIPPET_COUNT = 3;
 const BOOKS_PER_PAGE = 6;
 /** A hit in the overlap is in two chunks, so this many chunks hold enough distinct hits. */
 const CHUNK_LIMIT = MAX_SNIPPET_COUNT * 2;
-const MAX_BOOK_NUMBER = 2 ** 31;
 
 export interface TextMatch {
     readonly range: LocatorRange;
@@ -81,24 +80,24 @@ async function* iterateBookHits(
     query: LibraryQuery,
 ): AsyncGenerator<BookHits> {
     const yieldedBookNumbers = new Set<number>();
-    for (let beforeBookNumber = MAX_BOOK_NUMBER; ;) {
+    for (let minBookNumber = 0; ;) {
         const hits = await seekBookHits(
             contentDatabase,
             query.exactExpression,
-            beforeBookNumber,
+            minBookNumber,
             CHUNK_LIMIT,
         );
         if (!hits) break;
         yield hits;
         yieldedBookNumbers.add(hits.bookNumber);
-        beforeBookNumber = hits.bookNumber;
+        minBookNumber = hits.bookNumber + 1;
     }
     if (query.prefixExpression === null) return;
     const prefixHits = await scanBookHits(contentDatabase, query.prefixExpression, CHUNK_LIMIT);
     yield* prefixHits.filter((hits) => !yieldedBookNumbers.has(hits.bookNumber));
 }
 
-/** Returns the first page of books that contain `query`, the most recently added first. */
+/** Returns the first page of books that contain `query`, in the order of their import. */
 export function searchLibrary(core: Core, query: LibraryQuery): Promise<ResultPage> {
     const bookHits = iterateBookHits(core, query);
 
