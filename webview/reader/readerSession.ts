@@ -14,6 +14,7 @@ import { PageZoom } from './input/pageZoom';
 import { SelectionTracker } from './input/selectionTracker';
 import { handleTap } from './input/taps';
 import { BookLayout } from './layout/bookLayout';
+import { waitForPaint } from './layout/idleScheduler';
 import { calculateGeometry, createLayoutKey } from './layout/pageGeometry';
 import { MarkPainter } from './marks/markPainter';
 import { Navigator } from './navigator';
@@ -60,7 +61,9 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
             onMove(moveCause) {
                 if (moveCause !== 'layout') zoom.reset();
-                painter.registerNearbyHighlights();
+                // The page that a turn reaches is already registered, so the turn need not wait.
+                if (moveCause !== 'turn') painter.registerNearbyHighlights();
+                else runTask(waitForPaint().then(() => painter.registerNearbyHighlights()));
                 selection.report();
             },
             onMeasure() {
