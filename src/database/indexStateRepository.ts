@@ -33,7 +33,7 @@ export function listCatalogEntries(executor: SqlExecutor): Promise<CatalogEntry[
 /** Returns the newest books first. */
 export async function listUnindexedContentIds(executor: SqlExecutor): Promise<string[]> {
     const rows = await executor.selectAll<{ contentId: string }>(
-        `SELECT contentId FROM books INDEXED BY books_unindexed
+        `SELECT contentId FROM books
          WHERE NOT isIndexed AND searchable AND status = 'ready' AND deletedAt IS NULL ORDER BY addedAt DESC`,
     );
     return rows.map((row) => row.contentId);

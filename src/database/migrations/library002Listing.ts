@@ -7,7 +7,8 @@ CREATE INDEX books_by_recency ON books (coalesce(lastOpenedAt, addedAt)) WHERE d
 CREATE INDEX books_by_added_time ON books (addedAt) WHERE deletedAt IS NULL;
 CREATE INDEX books_by_opened_time ON books (lastOpenedAt)
     WHERE lastOpenedAt IS NOT NULL AND deletedAt IS NULL;
-CREATE INDEX books_by_reading_state ON books (deletedAt, favorite, finishedAt, id)
+-- Covers the counts. With deletedAt first, the planner would choose it for every query of books.
+CREATE INDEX books_by_reading_state ON books (favorite, finishedAt, id, deletedAt)
     WHERE deletedAt IS NULL;
 
 -- The checks at launch run before the first listing, so they must not read the whole table.
