@@ -1,30 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
 import type { Book } from '@/domain/book';
+import { chooseClothColor, CLOTH_INK_COLOR } from '@/theme/clothColor';
 import { SERIF_FONTS } from '@/theme/fonts';
-
-const CLOTH_COLORS = [
-    '#3F5A52',
-    '#7B3F32',
-    '#33475B',
-    '#5A4668',
-    '#6B5427',
-    '#2F4F3A',
-    '#702F42',
-    '#3D3A56',
-    '#27555E',
-    '#4F4238',
-];
-const INK_COLOR = '#F7F0E1';
 
 /** Below this width a title would be too small to read, so the cover shows its first letter. */
 const MIN_TITLED_WIDTH = 68;
-
-function chooseClothColor(title: string): string | undefined {
-    let hash = 0;
-    for (let index = 0; index < title.length; index += 1)
-        hash = (hash * 31 + title.charCodeAt(index)) % 1_000_003;
-    return CLOTH_COLORS[hash % CLOTH_COLORS.length];
-}
 
 /** Returns a size at which the longest word of `title` fits on one line, where 11 points allow. */
 function calculateTitleSize(title: string, coverWidth: number): number {
@@ -84,6 +64,6 @@ const styles = StyleSheet.create({
         borderColor: 'rgba(247, 240, 225, 0.4)',
         overflow: 'hidden',
     },
-    title: { fontFamily: SERIF_FONTS.semiBold, color: INK_COLOR, textAlign: 'center' },
-    byline: { color: INK_COLOR, opacity: 0.9, letterSpacing: 0.3, textAlign: 'center' },
+    title: { fontFamily: SERIF_FONTS.semiBold, color: CLOTH_INK_COLOR, textAlign: 'center' },
+    byline: { color: CLOTH_INK_COLOR, opacity: 0.9, letterSpacing: 0.3, textAlign: 'center' },
 });
