@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildComic } from '@dev/fixtures/comicFile';
 import { buildEpub } from '@dev/fixtures/epubBuilder';
 import { expect, launchApp, operateControl, readDisplay, test } from '../support/app';
 import {
@@ -73,7 +74,7 @@ test('leaving the reader ends speech', async ({ page }) => {
     await pressListen(page);
     await expectDisplay(page, 'lockScreen', 'Playing: The Salt Road');
 
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await pressBarButton(page, 'Back');
 
     await expectDisplay(page, 'lockScreen', 'Nothing');
 });
@@ -82,4 +83,13 @@ test('a device without voices says so', async ({ page }) => {
     await pressListen(page, 'none');
 
     await expect(page.getByText(/^No voice is installed\./)).toBeVisible();
+});
+
+test('a comic says why it cannot be read aloud', async ({ page }) => {
+    await launchApp(page);
+    await addAndOpenBook(page, { name: 'Tides.cbz', bytes: buildComic(3) });
+
+    await pressBarButton(page, 'Listen');
+
+    await expect(page.getByText('This book is made of pictures')).toBeVisible();
 });

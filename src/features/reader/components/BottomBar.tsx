@@ -13,7 +13,6 @@ export const BOTTOM_BAR_HEIGHT = 132;
 
 interface BottomBarProps {
     readonly scrubber: ReactNode;
-    readonly canListen: boolean;
     readonly isListening: boolean;
     onOpenContents(): void;
     onOpenMarks(): void;
@@ -49,14 +48,13 @@ export function BottomBar(props: BottomBarProps) {
                         label={t('appearance.title')}
                         onPress={props.onOpenAppearance}
                     />
-                    {props.canListen && (
-                        <LabelledIconButton
-                            icon={Headphones}
-                            label={t('listen')}
-                            color={props.isListening ? 'accent' : 'text'}
-                            onPress={props.onListen}
-                        />
-                    )}
+
+                    <LabelledIconButton
+                        icon={Headphones}
+                        label={t('listen')}
+                        color={props.isListening ? 'accent' : 'text'}
+                        onPress={props.onListen}
+                    />
                 </Box>
             </Box>
         </ReaderBar>

@@ -143,6 +143,7 @@ export function Reader({ book, content, appearance, onAppearanceChange, onError 
                 search={search}
                 listening={listening}
                 onShowBars={() => setAreBarsVisible(true)}
+                onHideBars={() => setAreBarsVisible(false)}
                 onOpenPanel={openPanel}
                 onTurnPage={(direction) => viewRef.current?.turnPage(direction)}
             />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Book } from '@/domain/book';
 import type { BookContent } from '@/domain/content';
-import { isImageFormat } from '@/domain/formats';
 import { isLocatorInRange } from '@/domain/locator';
 import { ListenBar } from '@/features/speech/components/ListenBar';
 import type { BookViewHandle } from '../bookView';
@@ -35,6 +34,7 @@ interface ReaderControlsProps {
     readonly search: BookSearch;
     readonly listening: ReaderListening;
     onShowBars(): void;
+    onHideBars(): void;
     onOpenPanel(panel: ReaderPanel): void;
     onTurnPage: BookViewHandle['turnPage'];
 }
@@ -127,12 +127,14 @@ export function ReaderControls(props: ReaderControlsProps) {
                             />
                         )
                     }
-                    canListen={!isImageFormat(book.format)}
                     isListening={listening.isActive}
                     onOpenContents={() => onOpenPanel('chapters')}
                     onOpenMarks={() => onOpenPanel(hasOnlyBookmarks ? 'bookmarks' : 'highlights')}
                     onOpenAppearance={() => onOpenPanel('appearance')}
-                    onListen={() => listening.start(locator)}
+                    onListen={() => {
+                        props.onHideBars();
+                        listening.start(locator);
+                    }}
                 />
             ) : (
                 renderFooter()
