@@ -17,7 +17,7 @@ export function flattenText(text: string): string {
 }
 
 /** Like `flattenText`, with a separator after a line that has no closing punctuation, such as a heading. */
-function flattenContext(text: string): string {
+export function flattenContext(text: string): string {
     return flattenText(text.replace(/([^\s.,:;!?…'"’”»)—。」\uFFFC])\n+(?=.)/g, '$1 · '));
 }
 

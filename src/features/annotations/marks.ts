@@ -2,7 +2,7 @@ import type { Book } from '@/domain/book';
 import { isPageFormat } from '@/domain/formats';
 import type { LocatorRange } from '@/domain/locator';
 import type { Bookmark, Highlight } from '@/domain/marks';
-import { flattenText } from '@/domain/snippet';
+import { flattenContext, flattenText } from '@/domain/snippet';
 import { i18n } from '@/i18n/i18n';
 
 export type Mark = Bookmark | Highlight;
@@ -29,7 +29,7 @@ export function formatQuote(text: string): string {
 export function getMarkText(mark: Mark): string {
     const text = formatQuote(mark.quote?.exact ?? '');
     if (isHighlight(mark) || text === '') return text;
-    return `${text.replaceAll('\n', ' ').replace(/[,;:.]? \S{0,20}$/, '')}…`;
+    return `${flattenContext(text).replace(/[,;:.]? \S{0,20}$/, '')}…`;
 }
 
 /** Returns the chapter of `mark`, with its page in a format that has fixed pages. */
