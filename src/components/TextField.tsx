@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useAppTheme } from '@/theme/theme';
+import { MAX_FONT_SCALE, useAppTheme } from '@/theme/theme';
 import { Box } from './Box';
 import { Text } from './Text';
 
@@ -14,6 +14,7 @@ export function BareInput({ style, ...props }: InputProps) {
     return (
         <TextInput
             placeholderTextColor={colors.tertiary}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             cursorColor={colors.accent}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             style={[styles.input, { color: colors.text }, style]}

@@ -45,6 +45,12 @@ export function auditScreen(page: Page): Promise<string[]> {
             if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element))
                 problems.push(`"${getName(element)}" overflows horizontally`);
         }
+
+        // React Native draws a string only inside a `Text`.
+        for (const view of document.querySelectorAll('#root div:not([dir])')) {
+            if ([...view.childNodes].some((node) => node instanceof Text && node.data !== ''))
+                problems.push(`"${getName(view)}" has a string outside a Text`);
+        }
         return problems;
     }, MIN_TOUCH_SIZE);
 }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { emulateNativeText } from './emulateNativeText';
 import { waitUntilIdle } from './waitUntilIdle';
 
 export interface Variant {
@@ -6,6 +7,8 @@ export interface Variant {
     readonly insets: Readonly<Record<'top' | 'right' | 'bottom' | 'left', number>>;
     readonly colorScheme: 'light' | 'dark';
     readonly hasLongTitles?: boolean;
+    /** The system's text size, where 1 is the default. */
+    readonly fontScale?: number;
 }
 
 const PHONE = {
@@ -20,6 +23,7 @@ const TABLET = {
 /** In capture order, which keeps the number of resizes low. */
 export const VARIANTS = {
     'phone-light': { ...PHONE, colorScheme: 'light' },
+    'phone-large-text': { ...PHONE, colorScheme: 'light', fontScale: 2 },
     'phone-dark': { ...PHONE, colorScheme: 'dark' },
     'tablet-dark': { ...TABLET, colorScheme: 'dark' },
     'tablet-light': { ...TABLET, colorScheme: 'light' },
@@ -64,6 +68,7 @@ function updateTitles(page: Page, { hasLongTitles }: Variant): Promise<void> {
 
 export async function applyVariant(page: Page, variant: Variant): Promise<void> {
     const session = await page.context().newCDPSession(page);
+    await emulateNativeText(page, variant.fontScale ?? 1);
     // On the web the safe-area frame is measured only when the insets change, and `onLayout` misses
     // a change of padding alone. So the window is resized both before and after the insets.
     await page.setViewportSize({ ...variant.viewport, width: variant.viewport.width - 1 });

@@ -86,7 +86,6 @@ export function WorkSection({ book: { work, workId, isCopy } }: { readonly book:
     return (
         <SettingsGroup title={t('workSection')}>
             <Box padding="m" gap="m">
-                {' '}
                 <WorkFacts work={work} />
                 {discoveryEnabled && !isCopy && <UpdateButton workId={workId} />}
             </Box>
