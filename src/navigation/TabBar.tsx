@@ -15,6 +15,8 @@ import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
@@ -25,8 +27,13 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
     Stats: ChartNoAxesColumn,
 };
 
+const STACKED_TAB_PROPS = { height: 60, gap: 'xxs' } as const;
+/** A short window has each label beside its icon. */
+const INLINE_TAB_PROPS = { height: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 'xs' } as const;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const { t } = useTranslation();
+    const isShortWindow = useIsShortWindow();
     const reportHeight = use(BottomTabBarHeightCallbackContext);
 
     function selectTab(route: (typeof state.routes)[number]): void {
@@ -62,20 +69,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                             accessibilityLabel={t(`tabs.${name}`)}
                             onPress={() => selectTab(route)}
                             flex={1}
-                            height={60}
                             alignItems="center"
                             justifyContent="center"
-                            gap="xxs"
+                            {...(isShortWindow ? INLINE_TAB_PROPS : STACKED_TAB_PROPS)}
                         >
                             <Icon
                                 icon={TAB_ICONS[name]}
-                                size={24}
+                                size={isShortWindow ? 20 : 24}
                                 color={color}
                                 strokeWidth={isSelected ? 2.3 : 1.7}
                             />
                             <Text
                                 variant="small"
-                                fontSize={11}
+                                fontSize={isShortWindow ? 12 : 11}
                                 fontWeight={isSelected ? '700' : '500'}
                                 color={color}
                                 numberOfLines={1}
