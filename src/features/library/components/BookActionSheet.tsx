@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
@@ -22,6 +20,7 @@ import { describeBookState } from '../bookState';
 import { setFavorite, setFinished } from '../editBooks';
 import type { BookDialogRequest } from '../hooks/useBookDialogs';
 import { useBookRecovery } from '../hooks/useBookRecovery';
+import { listGroupActions } from './groupActions';
 
 interface BookActionSheetProps {
     readonly isOpen: boolean;
@@ -52,16 +51,7 @@ export function BookActionSheet({
             label: t(book.favorite ? 'action.unfavorite' : 'action.favorite'),
             onPress: () => setFavorite(core, bookIds, !book.favorite).catch(showErrorToast),
         },
-        {
-            icon: FolderOpen,
-            label: t('action.collections'),
-            onPress: () => onOpenDialog({ kind: 'collection', bookIds }),
-        },
-        {
-            icon: Hash,
-            label: t('action.tags'),
-            onPress: () => onOpenDialog({ kind: 'tag', bookIds }),
-        },
+        ...listGroupActions((kind) => onOpenDialog({ kind, bookIds })),
         {
             icon: BookCheck,
             label: t(isFinished ? 'action.markUnfinished' : 'action.markFinished'),

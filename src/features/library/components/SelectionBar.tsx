@@ -1,5 +1,3 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Hash from 'lucide-react-native/icons/hash';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -16,6 +14,7 @@ import { useRuntime } from '@/runtime/RuntimeContext';
 import { FLOATING_SHADOW, useAppTheme } from '@/theme/theme';
 import { setFavorite } from '../editBooks';
 import type { BookDialogRequest } from '../hooks/useBookDialogs';
+import { listGroupActions } from './groupActions';
 
 const MAX_BAR_WIDTH = 440;
 
@@ -43,16 +42,7 @@ export function SelectionBar({ bookIds, onOpenDialog }: SelectionBarProps) {
             label: t(areAllFavorites ? 'selection.unfavorite' : 'selection.favorite'),
             onPress: () => setFavorite(core, bookIds, !areAllFavorites).catch(showErrorToast),
         },
-        {
-            icon: FolderOpen,
-            label: t('action.collections'),
-            onPress: () => onOpenDialog({ kind: 'collection', bookIds }),
-        },
-        {
-            icon: Hash,
-            label: t('action.tags'),
-            onPress: () => onOpenDialog({ kind: 'tag', bookIds }),
-        },
+        ...listGroupActions((kind) => onOpenDialog({ kind, bookIds })),
         {
             icon: Trash,
             label: t('common:delete'),
