@@ -25,4 +25,8 @@ test('discover', async ({ page }) => {
     await captureScreen(page, 'discover-offline', {
         scrollTarget: page.getByText(/^The archive needs the internet/),
     });
+
+    await getButton(page, 'Open in browser').click();
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen(page, 'discover-browser-offline');
 });

@@ -33,6 +33,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
             await getButton(page, 'Appearance').click();
             await captureScreen(page, 'reader-appearance', { colorScheme });
+            await getButton(page, 'Margins and alignment').click();
+            await captureScreen(page, 'reader-appearance-end', {
+                colorScheme,
+                // Centring the row would also scroll the overlay, which a finger cannot do.
+                prepare: () =>
+                    page
+                        .getByRole('tablist', { name: 'Alignment' })
+                        .evaluate((element) => element.scrollIntoView({ block: 'nearest' })),
+            });
             await closeOverlay(page);
 
             await pressBarButton(page, 'Contents');
@@ -44,7 +53,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
             await pressBarButton(page, 'Search in book');
             await page.getByRole('searchbox').fill('salt');
             await captureScreen(page, 'reader-search', { colorScheme });
-            await closeOverlay(page);
+            await page.getByRole('button', { name: /^The Ninth Post:/ }).click();
+            await captureScreen(page, 'reader-search-match', { colorScheme });
 
             await navigateTo(page, 'AllNotes');
             await captureScreen(page, 'notes', { colorScheme });
@@ -59,6 +69,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
             await getButton(page, 'Sleep timer').click();
             await captureScreen(page, 'reader-sleep-timer', { colorScheme });
+            await closeOverlay(page);
+
+            await getButton(page, 'Speed, 1.0×').click();
+            await captureScreen(page, 'reader-speed', { colorScheme });
+            await closeOverlay(page);
+
+            await getButton(page, 'Voice').click();
+            await captureScreen(page, 'reader-voice', { colorScheme });
         });
 
         test('comic', async ({ page }) => {

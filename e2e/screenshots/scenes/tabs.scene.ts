@@ -1,5 +1,6 @@
 import { test } from '../../support/app';
 import { getButton, submitName } from '../../support/library';
+import { closeOverlay } from '../../support/reader';
 import { captureScreen } from '../support/capture';
 import { executeStatements, launchSampleLibrary } from '../support/sampleLibrary';
 
@@ -43,6 +44,10 @@ test('collections', async ({ page }) => {
     await getButton(page, 'Reorder').click();
     await captureScreen(page, 'collections-reorder');
     await getButton(page, 'Done').click();
+
+    await getButton(page, 'Options for Journeys').click();
+    await captureScreen(page, 'collections-menu');
+    await closeOverlay(page);
 
     await getButton(page, 'New tag').click();
     await submitName(page, 'Cozy');

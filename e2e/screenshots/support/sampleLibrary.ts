@@ -33,8 +33,11 @@ const READING_HISTORY = [
      SELECT id, iif(favorite, 'cozy', 'sea'), 1 FROM books WHERE favorite OR title = 'The Salt Road'`,
 ];
 
-export async function launchEmptyLibrary(page: Page): Promise<void> {
-    await applyVariant(page, VARIANTS['phone-light']);
+export async function launchEmptyLibrary(
+    page: Page,
+    colorScheme: Variant['colorScheme'] = 'light',
+): Promise<void> {
+    await applyVariant(page, VARIANTS[`phone-${colorScheme}`]);
     await launchApp(page);
 }
 
