@@ -31,6 +31,17 @@ test('deleting a filled collection keeps its book in the library', async ({ page
     await expect(getBook(page, 'Dunes')).toBeVisible();
 });
 
+test('Back in the book picker returns to the collection', async ({ page }) => {
+    await insertBookRows(page, [{ title: 'Dunes' }]);
+    await createGroup(page, 'collection', 'Coast');
+    await getButton(page, 'Coast, 0 books').click();
+    await getButton(page, 'Choose books').click();
+
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByText('This collection is empty')).toBeVisible();
+});
+
 test('reorders collections', async ({ page }) => {
     await createGroup(page, 'collection', 'Coast');
     await createGroup(page, 'collection', 'Hills');

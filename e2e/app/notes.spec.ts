@@ -34,6 +34,15 @@ test('All notes finds a highlight among books and opens it', async ({ page }) =>
     await expect.poll(() => readPaintedTexts(page, 'blue')).toEqual(['Mark1x2']);
 });
 
+test('an empty All notes leads to the Library', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Collections' }).click();
+    await page.getByRole('button', { name: 'All notes' }).click();
+
+    await page.getByRole('button', { name: 'Go to Library' }).click();
+
+    await expect(page.getByRole('tab', { name: 'Library', selected: true })).toBeVisible();
+});
+
 test('shares the marks of a book as Markdown', async ({ page }) => {
     await addHighlightedBook(page, 'North', 'marsh');
     await navigateTo(page, 'AllNotes');

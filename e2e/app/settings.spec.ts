@@ -1,4 +1,4 @@
-import { expect, launchApp, navigateTo, relaunchApp, test } from '../support/app';
+import { addBook, expect, launchApp, navigateTo, relaunchApp, test } from '../support/app';
 import { getButton } from '../support/library';
 
 test.beforeEach(({ page }) => launchApp(page));
@@ -31,6 +31,16 @@ test('Clear cache frees the space of rendered pages', async ({ page }) => {
     await getButton(page, 'Clear cache').click();
 
     await expect(cacheRow).toContainText('0 B');
+});
+
+test('Settings rebuilds the search index', async ({ page }) => {
+    await addBook(page, { name: 'The Salt Road.txt', bytes: Buffer.from('The tide turned.') });
+    await getButton(page, 'Settings').click();
+
+    await page.getByRole('button', { name: /^Rebuild search index/ }).click();
+
+    await expect(page.getByText('Search index rebuilt')).toBeVisible();
+    await expect(page.getByText('1 book indexed')).toBeVisible();
 });
 
 test('About has the unaffiliated notice and leads to the 7-Zip terms', async ({ page }) => {

@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
-import { MIN_TOUCH_SIZE, useAppTheme, type ThemeColor } from '@/theme/theme';
+import {
+    COMPACT_FONT_SCALE,
+    MAX_FONT_SCALE,
+    MIN_TOUCH_SIZE,
+    useAppTheme,
+    type ThemeColor,
+} from '@/theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -56,6 +62,7 @@ export function Button({
                 variant={isText ? 'label' : 'bodyStrong'}
                 color={foreground}
                 textAlign="center"
+                maxFontSizeMultiplier={isText ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
                 style={{ flexShrink: 1 }}
             >
                 {label}

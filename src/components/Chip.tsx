@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { MIN_TOUCH_SIZE, type ThemeColor } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, type ThemeColor } from '@/theme/theme';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -50,6 +50,7 @@ export function Chip({
                     variant="label"
                     color={color}
                     numberOfLines={1}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                     style={[
                         { flexShrink: 1 },
                         fontFamily ? { fontFamily, fontWeight: 'normal' } : null,

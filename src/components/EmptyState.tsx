@@ -16,7 +16,7 @@ import { Text } from './Text';
 const MIN_BUTTON_STACK_HEIGHT = 640;
 const ADD_BUTTON_CLEARANCE = 56;
 
-const BUTTON_STACK_PROPS = { width: '100%', maxWidth: 280, marginTop: 'l' } as const;
+const BUTTON_STACK_PROPS = { minWidth: 272, maxWidth: '100%', marginTop: 'l' } as const;
 const BUTTON_ROW_PROPS = {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -35,12 +35,12 @@ interface EmptyStateProps {
 /** Centres itself in the space that it is given, and scrolls where that is too short. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
     const isShortWindow = useIsShortWindow();
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
     const { paddingBottom } = useContentPadding();
     const hasSeveralButtons = Children.count(children) > 1;
     const hasButtonRow = hasSeveralButtons && isShortWindow;
     const hasButtonStack = hasSeveralButtons && !isShortWindow;
-    const hasIcon = hasButtonStack ? height >= MIN_BUTTON_STACK_HEIGHT : !isShortWindow;
+    const hasIcon = hasButtonStack ? height >= MIN_BUTTON_STACK_HEIGHT * fontScale : !isShortWindow;
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ const MIN_TITLED_WIDTH = 68;
 function calculateTitleSize(title: string, coverWidth: number): number {
     const longestWordLength = Math.max(...title.split(/[\s-]+/).map((word) => word.length));
     const preferredSize = coverWidth * (title.length > 36 ? 0.108 : 0.138);
-    return Math.max(11, Math.min(preferredSize, (coverWidth * 1.24) / longestWordLength));
+    return Math.max(11, Math.min(preferredSize, (coverWidth * 1.2) / longestWordLength));
 }
 
 /** Skips an English article, which would give most covers the same letter. */
@@ -33,7 +33,7 @@ export function GeneratedCover({ book: { title, author, format }, width }: Gener
                 { backgroundColor: chooseClothColor(title), padding: width * 0.06 },
             ]}
         >
-            <View style={[styles.frame, { padding: width * 0.03, gap: width * 0.05 }]}>
+            <View style={[styles.frame, { padding: width * 0.045, gap: width * 0.05 }]}>
                 <Text
                     allowFontScaling={false}
                     numberOfLines={width < 90 ? 4 : 5}

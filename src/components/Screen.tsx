@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { useAppTheme } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, useAppTheme } from '@/theme/theme';
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -23,6 +23,8 @@ interface ScreenProps {
     readonly subtitle?: string;
     /** A pushed screen has a back button and a smaller title than a tab. */
     readonly hasBackButton?: boolean;
+    /** Replaces what the back button does, which is to leave the screen. */
+    onBack?(): void;
     readonly actions?: ReactNode;
     /** Pass the same value to `useContentPadding`, so that the header and the content align. */
     readonly maxWidth?: number;
@@ -34,6 +36,7 @@ export function Screen({
     title,
     subtitle,
     hasBackButton = false,
+    onBack,
     actions,
     maxWidth,
     children,
@@ -61,7 +64,7 @@ export function Screen({
                         icon={ChevronLeft}
                         iconSize={26}
                         accessibilityLabel={t('back')}
-                        onPress={() => navigation.goBack()}
+                        onPress={onBack ?? (() => navigation.goBack())}
                         style={{ marginLeft: -spacing.ms }}
                     />
                 )}
@@ -79,14 +82,22 @@ export function Screen({
                         <Text
                             variant="caption"
                             numberOfLines={1}
-                            maxFontSizeMultiplier={1.5}
+                            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                             style={{ flexShrink: 1 }}
                         >
                             {subtitle}
                         </Text>
                     ) : null}
                 </Box>
-                {actions}
+                {/* The negative margin keeps the title where it is on a screen without actions. */}
+                <Box
+                    flexDirection="row"
+                    alignItems="center"
+                    gap="xs"
+                    style={{ marginVertical: -spacing.xs }}
+                >
+                    {actions}
+                </Box>
             </Box>
             <Box flex={1}>{children}</Box>
         </Box>

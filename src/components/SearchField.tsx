@@ -1,6 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -31,6 +32,7 @@ export function SearchField(props: SearchFieldProps) {
                 returnKeyType="search"
                 autoCapitalize="none"
                 autoCorrect={false}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={{ flex: 1 }}
                 {...props}
             />

@@ -1,4 +1,4 @@
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { Box } from './Box';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +33,8 @@ export function SegmentedControl<Value extends string | number>({
                         accessibilityLabel={option.label}
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
-                        flex={1}
+                        flexGrow={1}
+                        flexShrink={1}
                         minHeight={MIN_TOUCH_SIZE}
                         padding="xs"
                     >
@@ -41,6 +42,7 @@ export function SegmentedControl<Value extends string | number>({
                             flexGrow={1}
                             alignItems="center"
                             justifyContent="center"
+                            paddingHorizontal="xxs"
                             borderRadius="m"
                             backgroundColor={isSelected ? 'raised' : 'transparent'}
                             style={isSelected && { boxShadow: '0 1px 3px rgba(12, 10, 9, 0.12)' }}
@@ -49,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                                 variant="label"
                                 color={isSelected ? 'text' : 'secondary'}
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={1.4}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                             >
                                 {option.label}
                             </Text>

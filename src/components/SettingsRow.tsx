@@ -21,14 +21,25 @@ interface RowContentProps {
     readonly icon: LucideIcon;
     readonly label: string;
     readonly description?: string;
+    /** Beside the label, or below it where both do not fit on a line. */
+    readonly value?: string;
 }
 
-function RowContent({ icon, label, description }: RowContentProps) {
+function RowContent({ icon, label, description, value }: RowContentProps) {
     return (
         <>
             <IconTile icon={icon} />
             <Box flex={1} gap="xxs">
-                <Text>{label}</Text>
+                <Box
+                    flexDirection="row"
+                    flexWrap="wrap"
+                    alignItems="center"
+                    justifyContent="space-between"
+                    columnGap="s"
+                >
+                    <Text>{label}</Text>
+                    {value ? <Text variant="caption">{value}</Text> : null}
+                </Box>
                 {description ? <Text variant="small">{description}</Text> : null}
             </Box>
         </>
@@ -36,24 +47,17 @@ function RowContent({ icon, label, description }: RowContentProps) {
 }
 
 interface SettingsRowProps extends RowContentProps {
-    readonly value?: string;
     /** Replaces the chevron. Null shows nothing, for a row that acts without navigating. */
     readonly accessory?: ReactNode;
     readonly disabled?: boolean;
     onPress?(): void;
 }
 
-export function SettingsRow({
-    value,
-    accessory,
-    disabled,
-    onPress,
-    ...contentProps
-}: SettingsRowProps) {
+export function SettingsRow({ accessory, disabled, onPress, ...contentProps }: SettingsRowProps) {
+    const { label, value, description } = contentProps;
     const content = (
         <>
             <RowContent {...contentProps} />
-            {value ? <Text variant="caption">{value}</Text> : null}
             {accessory === undefined && onPress ? (
                 <Icon icon={ChevronRight} size={18} color="tertiary" />
             ) : (
@@ -65,8 +69,8 @@ export function SettingsRow({
     return (
         <Touchable
             {...ROW_PROPS}
-            accessibilityLabel={value ? `${contentProps.label}, ${value}` : contentProps.label}
-            accessibilityHint={contentProps.description}
+            accessibilityLabel={value ? `${label}, ${value}` : label}
+            accessibilityHint={description}
             disabled={disabled}
             onPress={() => onPress()}
         >
@@ -75,7 +79,7 @@ export function SettingsRow({
     );
 }
 
-interface SwitchRowProps extends RowContentProps {
+interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
     readonly isOn: boolean;
     readonly disabled?: boolean;
     onChange(isOn: boolean): void;

@@ -2,12 +2,15 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { FLOATING_SHADOW, MOTION_DURATION_MS, useAppTheme } from '@/theme/theme';
 import { Box } from './Box';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 560;
+/** An undimmed sheet changes the screen behind it, so it leaves the rest of the height in view. */
+const MAX_UNDIMMED_HEIGHT_FRACTION = 0.7;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
@@ -43,6 +46,7 @@ function SheetPanel({
     title,
     action,
     header,
+    isDimmed = true,
     isContentDraggable = true,
     onClose,
     children,
@@ -50,6 +54,11 @@ function SheetPanel({
     const { colors, spacing } = useAppTheme();
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
+    const isShortWindow = useIsShortWindow();
+    const maxHeight =
+        isDimmed || isShortWindow
+            ? height - insets.top - spacing.l
+            : height * MAX_UNDIMMED_HEIGHT_FRACTION;
     const sheetRef = useRef<BottomSheet>(null);
 
     useEffect(() => {
@@ -65,7 +74,7 @@ function SheetPanel({
             accessibilityLabel={null}
             enablePanDownToClose
             enableContentPanningGesture={isContentDraggable}
-            maxDynamicContentSize={height - insets.top - spacing.l}
+            maxDynamicContentSize={maxHeight}
             animationConfigs={ANIMATION_CONFIG}
             onClose={() => isOpen && onClose()}
             containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}

@@ -34,7 +34,7 @@ export function SheetRow({
             gap="m"
             minHeight={56}
             paddingVertical="s"
-            paddingHorizontal="xs"
+
             {...props}
         >
             {icon && <Icon icon={icon} color={color} />}

@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function SnippetText({ snippet }: { readonly snippet: Snippet }) {
     const { colors } = useAppTheme();
     return (
-        <Text variant="quote" numberOfLines={4}>
+        <Text variant="quote" numberOfLines={6}>
             {snippet.before}
             <Text variant="quote" style={{ backgroundColor: colors.match }}>
                 {snippet.match}

@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { describeError } from '@/i18n/i18n';
 import { FLOATING_SHADOW, useAppTheme, type Theme } from '@/theme/theme';
 import { Box } from './Box';
@@ -71,9 +72,7 @@ function ToastCard({
                 <Icon {...TONES[tone]} size={19} strokeWidth={2.2} />
             </Box>
             <Box flex={1}>
-                <Text variant="label" numberOfLines={3}>
-                    {text1}
-                </Text>
+                <Text variant="label">{text1}</Text>
                 {subject ? (
                     <Text variant="small" numberOfLines={1}>
                         {subject}
@@ -98,6 +97,8 @@ const TOAST_CONFIG: ToastConfig = { success: (params) => <ToastCard {...params} 
 
 /** Clears the tab bar and the add button above it. */
 const BOTTOM_OFFSET = 148;
+/** Clears the reader's bottom bar. A short window is wide enough to have the add button beside it. */
+const SHORT_WINDOW_BOTTOM_OFFSET = 84;
 
 const useThemeOverride = create<{ theme: Theme | null }>(() => ({ theme: null }));
 
@@ -111,12 +112,13 @@ export function ToastHost() {
     const appTheme = useAppTheme();
     const theme = useThemeOverride().theme ?? appTheme;
     const insets = useSafeAreaInsets();
+    const bottomOffset = useIsShortWindow() ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET;
     return (
         <ThemeProvider theme={theme}>
             <Toast
                 config={TOAST_CONFIG}
                 position="bottom"
-                bottomOffset={insets.bottom + BOTTOM_OFFSET}
+                bottomOffset={insets.bottom + bottomOffset}
             />
         </ThemeProvider>
     );

@@ -112,6 +112,8 @@ export const READER_UI_THEMES: Record<ReaderThemeName, Theme> = {
 export const MIN_TOUCH_SIZE = 44;
 /** Text follows the system's text size up to this multiple, which WCAG asks for. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for text that shares one line with other controls, such as in a header or a toolbar. */
+export const COMPACT_FONT_SCALE = 1.4;
 /** Lists and forms stay this narrow on a tablet. */
 export const MAX_CONTENT_WIDTH = 720;
 export const MOTION_DURATION_MS = 220;

@@ -5,6 +5,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
+    goToLibrary: 'Go to Library',
     loading: 'Loading',
     open: 'Open',
     retry: 'Retry',

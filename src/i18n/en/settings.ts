@@ -25,7 +25,7 @@ export const settings = {
         clearCache: 'Clear cache',
         clearCacheDescription: 'Comic and scanned pages are drawn again when you read them',
         cacheCleared: 'Cache cleared',
-        footer: 'Neither action changes your books, notes or progress.',
+        footer: 'Your books, notes and progress stay as they are.',
     },
     about: {
         title: 'About',

@@ -19,7 +19,6 @@ export const stats = {
     deletedBook: 'Deleted · {{duration}}',
     emptyTitle: 'No reading yet',
     emptyMessage: 'Open a book, and your minutes, pages and finished books add up here.',
-    goToLibrary: 'Go to Library',
     offTitle: 'Statistics are off',
     offMessage: 'Your reading time isn’t being recorded. When it is, it stays on this device.',
     turnOn: 'Turn on',

@@ -4,5 +4,12 @@ import { IconButton } from '@/components/IconButton';
 
 export function ExportMarksButton({ onPress }: { onPress(): void }) {
     const { t } = useTranslation('annotations');
-    return <IconButton icon={Share} accessibilityLabel={t('export')} onPress={() => onPress()} />;
+    return (
+        <IconButton
+            icon={Share}
+            accessibilityLabel={t('export')}
+            onPress={() => onPress()}
+            style={{ marginRight: -10 }}
+        />
+    );
 }

@@ -11,6 +11,7 @@ import { showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
 import { formatDate } from '@/i18n/format';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 import { useDeleteMark } from '../hooks/useDeleteMark';
 import { formatMarkLocation, getMarkText, isHighlight, type Mark } from '../marks';
 import { MarkQuote } from './MarkQuote';
@@ -76,10 +77,15 @@ export function MarkCard({ mark, book, isBookShown = false, onPress }: MarkCardP
                                 </Text>
                             )}
                             <Box flexDirection="row">
-                                <Text variant="small" numberOfLines={1} style={{ flexShrink: 1 }}>
+                                <Text
+                                    variant="small"
+                                    numberOfLines={1}
+                                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                                    style={{ flexShrink: 1 }}
+                                >
                                     {location}
                                 </Text>
-                                <Text variant="small">
+                                <Text variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                                     {(location ? '\u00A0· ' : '') + formatDate(mark.createdAt)}
                                 </Text>
                             </Box>

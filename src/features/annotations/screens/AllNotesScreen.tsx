@@ -20,7 +20,7 @@ import { getMarkRange } from '../marks';
 const EMPTY_FILTER: MarkFilter = { query: '', kind: 'all', color: null, bookId: null };
 
 export function AllNotesScreen({ navigation, route }: RootScreenProps<'AllNotes'>) {
-    const { t } = useTranslation('annotations');
+    const { t } = useTranslation(['annotations', 'common']);
     const padding = useContentPadding();
     const exportMarks = useExportMarks();
     const [filter, setFilter] = useState({ ...EMPTY_FILTER, bookId: route.params?.bookId ?? null });
@@ -93,7 +93,12 @@ export function AllNotesScreen({ navigation, route }: RootScreenProps<'AllNotes'
                     icon={Highlighter}
                     title={t('empty.title')}
                     message={t('empty.message')}
-                />
+                >
+                    <Button
+                        label={t('common:goToLibrary')}
+                        onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
+                    />
+                </EmptyState>
             );
         return (
             <>

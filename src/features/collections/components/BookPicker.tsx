@@ -7,12 +7,12 @@ import { Button } from '@/components/Button';
 import { ErrorState, LoadingState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import { listBookIds, listBookSummaries, type BookSummary } from '@/database/bookListing';
 import { getFilterKey, type BookGroup } from '@/domain/bookListing';
-import { SelectionMark } from '@/features/library/components/SelectionMark';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -102,6 +102,7 @@ export function BookPicker({ group, onDone }: { readonly group: BookGroup; onDon
             title={formatGroupName(group)}
             subtitle={t('common:bookCount', { count: memberIds?.size ?? 0 })}
             hasBackButton
+            onBack={onDone}
             actions={<Button variant="text" label={t('common:done')} onPress={onDone} />}
         >
             <Box paddingBottom="s" style={{ paddingHorizontal: padding.paddingHorizontal }}>

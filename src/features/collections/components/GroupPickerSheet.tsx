@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Sheet } from '@/components/Sheet';
 import { SheetRow } from '@/components/SheetRow';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import type { GroupKind } from '@/domain/bookListing';
-import { SelectionMark } from '@/features/library/components/SelectionMark';
 import { describeError } from '@/i18n/i18n';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { formatGroupName } from '../formatGroupName';
@@ -40,7 +40,7 @@ export function GroupPickerSheet({ isOpen, kind, bookIds, onClose }: GroupPicker
             >
                 {error && <Text color="error">{describeError(error)}</Text>}
                 {groups?.length === 0 && (
-                    <Text color="secondary" padding="xs">
+                    <Text color="secondary" paddingVertical="xs">
                         {t(`${kind}.hint`)}
                     </Text>
                 )}
@@ -62,7 +62,7 @@ export function GroupPickerSheet({ isOpen, kind, bookIds, onClose }: GroupPicker
                             alignItems="center"
                             gap="m"
                             minHeight={56}
-                            padding="xs"
+                            paddingVertical="xs"
                         >
                             <SelectionMark state={state} />
                             <Text style={{ flex: 1 }}>{formatGroupName(group)}</Text>

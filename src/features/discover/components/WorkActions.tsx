@@ -50,7 +50,7 @@ export function WorkActions({ page }: { readonly page: WorkPage }) {
     }
 
     return (
-        <Box gap="s" paddingTop="ms">
+        <Box gap="s">
             {download.failure && <DownloadFailureNotice failure={download.failure} />}
             {page.epubUrl === null && <Text variant="caption">{t('failures.noDownload')}</Text>}
             <Box flexDirection="row" flexWrap="wrap" gap="s">

@@ -14,22 +14,31 @@ import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { BrowserHandle } from '@/platform/discover';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { BrowserError } from '../components/BrowserError';
 import { WorkActions } from '../components/WorkActions';
 import { useArchiveBrowser } from '../hooks/useArchiveBrowser';
 
 const MAX_TOOLBAR_WIDTH = 520;
+/** A short window has the work's buttons beside the history buttons, which leaves the page more height. */
+const INLINE_TOOLBAR_PROPS = {
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: 'l',
+} as const;
 
 export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>) {
     const { t } = useTranslation('discover');
     const { BrowserView, shareText } = useRuntime().services;
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const { paddingHorizontal } = useContentPadding(MAX_TOOLBAR_WIDTH);
+    const isShortWindow = useIsShortWindow();
+    const { paddingHorizontal } = useContentPadding(isShortWindow ? undefined : MAX_TOOLBAR_WIDTH);
     const viewRef = useRef<BrowserHandle>(null);
     const browser = useArchiveBrowser(route.params.url);
     const { url, canGoBack, canGoForward } = browser.navigation;
@@ -51,10 +60,19 @@ export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>)
                     onPress={() => navigation.goBack()}
                 />
                 <Box flex={1} alignItems="center" style={{ marginRight: MIN_TOUCH_SIZE }}>
-                    <Text role="heading" variant="label" numberOfLines={1}>
+                    <Text
+                        role="heading"
+                        variant="label"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
                         {url.split('/')[2]}
                     </Text>
-                    <Text variant="small" numberOfLines={1}>
+                    <Text
+                        variant="small"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
                         {t('browserNotice')}
                     </Text>
                 </Box>
@@ -84,9 +102,24 @@ export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>)
                     <BrowserError status={browser.error.status} onRetry={browser.retry} />
                 )}
             </Box>
-            <Box style={{ paddingHorizontal, paddingBottom: insets.bottom }}>
-                {browser.workPage && <WorkActions page={browser.workPage} />}
-                <Box flexDirection="row" justifyContent="space-between" paddingVertical="xs">
+            <Box
+                {...(isShortWindow && INLINE_TOOLBAR_PROPS)}
+                style={{ paddingHorizontal, paddingBottom: insets.bottom }}
+            >
+                {browser.workPage && (
+                    <Box
+                        flex={isShortWindow ? 1 : undefined}
+                        paddingTop={isShortWindow ? 's' : 'ms'}
+                    >
+                        <WorkActions page={browser.workPage} />
+                    </Box>
+                )}
+                <Box
+                    flexDirection="row"
+                    width={isShortWindow ? 4 * MIN_TOUCH_SIZE : '100%'}
+                    justifyContent="space-between"
+                    paddingVertical="xs"
+                >
                     <IconButton
                         icon={ChevronLeft}
                         iconSize={26}

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import type { ArchiveEntry } from '@/features/conversion/converter';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import { useAppTheme } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, useAppTheme } from '@/theme/theme';
 import { ArchiveEntryRow } from './ArchiveEntryRow';
 
 interface ArchiveEntryPickerProps {
@@ -49,7 +49,12 @@ export function ArchiveEntryPicker({ entries, onImport, onClose }: ArchiveEntryP
                 marginBottom="xs"
                 style={{ paddingHorizontal }}
             >
-                <Text variant="label" style={{ flex: 1 }}>
+                <Text
+                    variant="label"
+                    paddingVertical="xs"
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    style={{ flex: 1 }}
+                >
                     {hasSupportedEntries
                         ? t('archive.summary', {
                               supported: supportedPaths.size,

@@ -1,10 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
 import { CARD_PROPS } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { ArchiveEntry } from '@/features/conversion/converter';
@@ -20,23 +20,6 @@ const ROW_PROPS = {
     paddingVertical: 's',
     marginBottom: 's',
 } as const;
-
-function Checkbox({ isChecked }: { readonly isChecked: boolean }) {
-    return (
-        <Box
-            width={24}
-            height={24}
-            borderRadius="m"
-            borderWidth={2}
-            borderColor={isChecked ? 'primary' : 'tertiary'}
-            backgroundColor={isChecked ? 'primary' : 'transparent'}
-            alignItems="center"
-            justifyContent="center"
-        >
-            {isChecked && <Icon icon={Check} size={16} color="onPrimary" strokeWidth={3} />}
-        </Box>
-    );
-}
 
 interface ArchiveEntryRowProps {
     readonly entry: ArchiveEntry;
@@ -81,7 +64,7 @@ export const ArchiveEntryRow = memo(function ArchiveEntryRow({
             accessibilityHint={formatFileSize(size)}
             onPress={() => onToggle(path)}
         >
-            <Checkbox isChecked={isSelected} />
+            <SelectionMark state={isSelected} />
             {content}
         </Touchable>
     ) : (

@@ -27,7 +27,7 @@ export function ImportSheet() {
     const { core, importer } = useRuntime();
     const navigation = useNavigation();
     const isOpen = useIsImportSheetOpen();
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
     const pickFiles = usePickFiles();
     const openBook = useOpenBook();
 
@@ -41,7 +41,9 @@ export function ImportSheet() {
         <Sheet isOpen={isOpen} title={t('title')} onClose={dismissSheet}>
             <Box
                 gap="l"
-                flexDirection={height < MIN_SOURCES_FIRST_HEIGHT ? 'column-reverse' : 'column'}
+                flexDirection={
+                    height < MIN_SOURCES_FIRST_HEIGHT * fontScale ? 'column-reverse' : 'column'
+                }
             >
                 <Box gap="s">
                     <SourceCard

@@ -100,7 +100,7 @@ export function BookActionSheet({
 function SheetHeader({ book }: { readonly book: Book }) {
     return (
         <>
-            <Box flexDirection="row" alignItems="center" gap="m" padding="xs">
+            <Box flexDirection="row" alignItems="center" gap="m" paddingVertical="xs">
                 <BookCover book={book} width={48} />
                 <Box flex={1} gap="xxs">
                     <Text role="heading" variant="serifTitle" numberOfLines={2}>

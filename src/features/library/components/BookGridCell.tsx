@@ -7,16 +7,19 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
 import { darkTheme, lightTheme, useAppTheme } from '@/theme/theme';
 import { describeBookState, getReadingState } from '../bookState';
 import { getBookPressProps, type BookItemProps } from './bookItem';
-import { SelectionMark } from './SelectionMark';
 
 /** The badge lies on the cover, so it is the same in both themes. */
 const STAR_COLOR = '#F2CE5B';
+
+/** A column is as wide as its cover whatever the text size. The list layout has room for more. */
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 export function BookGridCell({ width, ...props }: BookItemProps & { readonly width: number }) {
     const { book, isSelected } = props;
@@ -37,11 +40,11 @@ export function BookGridCell({ width, ...props }: BookItemProps & { readonly wid
                     />
                 )}
             </Box>
-            <Text variant="label" fontSize={13} lineHeight={17} numberOfLines={1}>
+            <Text variant="label" fontSize={13} lineHeight={17} {...LINE_PROPS}>
                 {book.title}
             </Text>
             <Box flexDirection="row" alignItems="center" gap="xs" minHeight={16}>
-                <Text variant="small" numberOfLines={1} style={styles.author}>
+                <Text variant="small" {...LINE_PROPS} style={styles.author}>
                     {book.author ?? book.format.toUpperCase()}
                 </Text>
                 {book.status === 'ready' && <ReadingBadge book={book} />}
@@ -60,15 +63,11 @@ function ReadingBadge({ book }: { readonly book: Book }) {
                 variant="small"
                 color="accent"
                 fontWeight="700"
+                {...LINE_PROPS}
             >{`+${book.newChapterCount}`}</Text>
         );
     return (
-        <Text
-            variant="small"
-            color={state === 'caughtUp' ? 'accent' : 'secondary'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-        >
+        <Text variant="small" color={state === 'caughtUp' ? 'accent' : 'secondary'} {...LINE_PROPS}>
             {describeBookState(book)}
         </Text>
     );

@@ -73,7 +73,7 @@ export function BookList({
             keyExtractor={(book) => book.id}
             numColumns={columnCount}
             ListHeaderComponent={<Box paddingHorizontal="s">{header}</Box>}
-            ListEmptyComponent={emptyState}
+            ListEmptyComponent={<Box paddingTop="l">{emptyState}</Box>}
             // The default would follow a book to its new row when the order changes.
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={onEndReached}

@@ -7,13 +7,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Book } from '@/domain/book';
 import { useBookRecovery } from '../hooks/useBookRecovery';
 import { getBookPressProps, type BookItemProps } from './bookItem';
 import { BookStateLine } from './BookStateLine';
-import { SelectionMark } from './SelectionMark';
 
 export function BookListRow(props: BookItemProps) {
     const { t } = useTranslation('library');

@@ -62,6 +62,9 @@ export function BookListScreen({
         if (placeholder) return placeholder;
         if (!query.data) return <LoadingState />;
         const { books, bookCount } = query.data;
+        const emptyState = renderEmptyState(query.data.filter);
+        // Outside the list, the empty state has the screen's height to centre itself in.
+        if (bookCount === 0 && !listHeader) return emptyState;
         return (
             <BookList
                 books={books}
@@ -72,7 +75,7 @@ export function BookListScreen({
                         {bookCount > 0 && <ListToolbar bookCount={bookCount} />}
                     </>
                 }
-                emptyState={renderEmptyState(query.data.filter)}
+                emptyState={emptyState}
                 onEndReached={loadMore}
                 onPress={handleBookPress}
                 onOpenMenu={openMenu}

@@ -12,7 +12,7 @@ import type { Book } from '@/domain/book';
 import { useBookReadingTime } from '@/features/stats/hooks/useBookReadingTime';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDuration, formatPercent } from '@/i18n/format';
-import { useAppTheme } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, useAppTheme } from '@/theme/theme';
 
 const MIN_SECONDS_LEFT_SHOWN = 60;
 
@@ -54,31 +54,42 @@ export function ContinueCard({ book }: { readonly book: Book }) {
             <BookCover book={book} width={isCompact ? 32 : 72} />
             <Box flex={1} gap={isCompact ? 'm' : 'ms'} flexDirection={isCompact ? 'row' : 'column'}>
                 <Box flex={isCompact ? 1 : undefined} gap="xxs">
-                    <Text variant="overline" color="accent">
+                    <Text
+                        variant="overline"
+                        color="accent"
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
                         {t('continue')}
                     </Text>
                     <Text variant="serifTitle" numberOfLines={isCompact ? 1 : 2}>
                         {book.title}
                     </Text>
                     {subtitle && !isCompact ? (
-                        <Text variant="caption" numberOfLines={1}>
+                        <Text
+                            variant="caption"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                        >
                             {subtitle}
                         </Text>
                     ) : null}
                 </Box>
                 <Box
                     flexDirection="row"
+                    flexWrap="wrap"
                     alignItems="center"
-                    gap="ms"
+                    alignContent="center"
+                    columnGap="ms"
+                    rowGap="xs"
                     flex={isCompact ? 1 : undefined}
                 >
                     <ProgressBar
-                        flex={1}
-                        minWidth={32}
+                        flexGrow={1}
+                        flexBasis={56}
                         percent={book.progressPct}
                         accessibilityLabel={progress}
                     />
-                    <Text variant="caption" style={{ flexShrink: 1 }}>
+                    <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {progress}
                     </Text>
                 </Box>

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { bookSortSchema } from '@/domain/bookListing';
 import { usePreference } from '@/hooks/usePreference';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { LIBRARY_LAYOUT, LIBRARY_SORT } from '../libraryPreferences';
 
 export function ListToolbar({ bookCount }: { readonly bookCount: number }) {
@@ -23,7 +23,11 @@ export function ListToolbar({ bookCount }: { readonly bookCount: number }) {
     const isGrid = layout === 'grid';
     return (
         <Box flexDirection="row" alignItems="center">
-            <Text variant="bodyStrong" style={{ flex: 1 }}>
+            <Text
+                variant="bodyStrong"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={{ flex: 1 }}
+            >
                 {t('common:bookCount', { count: bookCount })}
             </Text>
             <Touchable
@@ -36,7 +40,7 @@ export function ListToolbar({ bookCount }: { readonly bookCount: number }) {
                 paddingHorizontal="s"
             >
                 <Icon icon={ArrowDownUp} size={15} color="secondary" />
-                <Text variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
+                <Text variant="label" color="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                     {t(`sort.${sort}`)}
                 </Text>
             </Touchable>

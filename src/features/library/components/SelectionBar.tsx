@@ -3,10 +3,8 @@ import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { LabelledIconButton } from '@/components/LabelledIconButton';
 import { showErrorToast } from '@/components/toast';
-import { Touchable } from '@/components/Touchable';
 import { listBookIds } from '@/database/bookListing';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -63,28 +61,13 @@ export function SelectionBar({ bookIds, onOpenDialog }: SelectionBarProps) {
             borderColor="track"
             style={{ boxShadow: FLOATING_SHADOW }}
         >
-            {actions.map(({ icon, label, color, onPress }) => (
-                <Touchable
-                    key={label}
-                    accessibilityLabel={label}
+            {actions.map((action) => (
+                <LabelledIconButton
+                    key={action.label}
+                    {...action}
                     disabled={bookIds.length === 0}
-                    onPress={onPress}
-                    flex={1}
                     height={60}
-                    alignItems="center"
-                    justifyContent="center"
-                    gap="xxs"
-                >
-                    <Icon icon={icon} color={color} />
-                    <Text
-                        variant="small"
-                        color={color ?? 'text'}
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={1.2}
-                    >
-                        {label}
-                    </Text>
-                </Touchable>
+                />
             ))}
         </Card>
     );

@@ -15,7 +15,7 @@ import {
     LINE_SPACING_RANGE,
     type Appearance,
 } from '@/domain/appearance';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { BrightnessBlock } from './BrightnessBlock';
 import { FontPicker } from './FontPicker';
 import { SliderBlock } from './SliderBlock';
@@ -67,7 +67,9 @@ function ParagraphControls(props: AppearanceProps) {
                 minHeight={MIN_TOUCH_SIZE}
                 paddingHorizontal="xxs"
             >
-                <Text style={{ flexShrink: 1 }}>{t('appearance.marginsAndAlignment')}</Text>
+                <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={{ flexShrink: 1 }}>
+                    {t('appearance.marginsAndAlignment')}
+                </Text>
                 <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} />
             </Touchable>
             {isExpanded && <Choice field="margin" {...props} />}

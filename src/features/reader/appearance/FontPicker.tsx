@@ -30,6 +30,7 @@ export function FontPicker({ value, onChange }: FontPickerProps) {
                     flexGrow={1}
                     // Keeps the last chip from having a row to itself.
                     minWidth="26%"
+                    maxWidth="100%"
                 />
             ))}
         </Box>

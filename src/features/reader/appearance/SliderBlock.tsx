@@ -4,6 +4,7 @@ import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ThemedSlider } from '@/components/ThemedSlider';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 
 interface SliderBlockProps {
     readonly icon: LucideIcon;
@@ -48,7 +49,13 @@ export function SliderBlock({
                 onValueChange={(nextValue) => onChange(Number(nextValue.toFixed(2)))}
                 style={{ flex: 1 }}
             />
-            <Text aria-hidden variant="caption" textAlign="right" style={{ minWidth: 40 }}>
+            <Text
+                aria-hidden
+                variant="caption"
+                textAlign="right"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={{ minWidth: 40 }}
+            >
                 {valueText}
             </Text>
             {accessory}

@@ -5,11 +5,28 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
+import { LabelledIconButton } from '@/components/LabelledIconButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { MAX_CONTENT_WIDTH } from '@/theme/theme';
-import { LabelledIconButton } from './LabelledIconButton';
 import { ReaderBar } from './ReaderBar';
 
-export const BOTTOM_BAR_HEIGHT = 132;
+const STACKED_LAYOUT = {
+    height: 132,
+    barProps: { maxWidth: MAX_CONTENT_WIDTH },
+    scrubberProps: {},
+    buttonRowProps: { flex: 1 },
+} as const;
+/** A short window has the buttons beside the scrubber. */
+const INLINE_LAYOUT = {
+    height: 76,
+    barProps: { flexDirection: 'row' },
+    scrubberProps: { flex: 1 },
+    buttonRowProps: { width: 340 },
+} as const;
+
+export function useBottomBarLayout() {
+    return useIsShortWindow() ? INLINE_LAYOUT : STACKED_LAYOUT;
+}
 
 interface BottomBarProps {
     readonly scrubber: ReactNode;
@@ -22,17 +39,17 @@ interface BottomBarProps {
 
 export function BottomBar(props: BottomBarProps) {
     const { t } = useTranslation('reader');
+    const { height, barProps, scrubberProps, buttonRowProps } = useBottomBarLayout();
     return (
-        <ReaderBar edge="bottom" height={BOTTOM_BAR_HEIGHT}>
-            <Box
-                flex={1}
-                width="100%"
-                maxWidth={MAX_CONTENT_WIDTH}
-                alignSelf="center"
-                paddingTop="ms"
-            >
-                {props.scrubber}
-                <Box flex={1} flexDirection="row" paddingHorizontal="s" paddingBottom="s">
+        <ReaderBar edge="bottom" height={height}>
+            <Box flex={1} width="100%" alignSelf="center" paddingTop="ms" {...barProps}>
+                <Box {...scrubberProps}>{props.scrubber}</Box>
+                <Box
+                    flexDirection="row"
+                    paddingHorizontal="s"
+                    paddingBottom="s"
+                    {...buttonRowProps}
+                >
                     <LabelledIconButton
                         icon={List}
                         label={t('contents.title')}
@@ -48,7 +65,6 @@ export function BottomBar(props: BottomBarProps) {
                         label={t('appearance.title')}
                         onPress={props.onOpenAppearance}
                     />
-
                     <LabelledIconButton
                         icon={Headphones}
                         label={t('listen')}

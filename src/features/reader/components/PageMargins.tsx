@@ -6,14 +6,14 @@ import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useAppTheme } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, useAppTheme } from '@/theme/theme';
 import type { BookViewHandle } from '../bookView';
 import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
 
 const SMALL_TEXT_PROPS = {
     variant: 'small',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.4,
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 } as const;
 
 function useBandStyle() {

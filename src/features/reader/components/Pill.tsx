@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
 
 interface PillProps {
@@ -64,7 +64,7 @@ export function PillButton({ icon, label, accessibilityLabel = label, onPress }:
             <Text
                 variant="label"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={{ flexShrink: 1 }}
             >
                 {label}

@@ -14,7 +14,7 @@ import { formatPosition, formatRunningHeader } from '../pageLabels';
 import { MatchButtons } from '../search/MatchButtons';
 import type { BookSearch } from '../search/useBookSearch';
 import { hasText } from '../viewKind';
-import { BOTTOM_BAR_HEIGHT, BottomBar } from './BottomBar';
+import { BottomBar, useBottomBarLayout } from './BottomBar';
 import { EndOfBookButton } from './EndOfBookButton';
 import { PageFooter, PageHeader } from './PageMargins';
 import { Pill, PillButton } from './Pill';
@@ -45,6 +45,7 @@ export function ReaderControls(props: ReaderControlsProps) {
         props;
     const { t } = useTranslation('reader');
     const insets = useSafeAreaInsets();
+    const bottomBarHeight = useBottomBarLayout().height;
     const { location, locator, jumpOrigin } = navigation;
     const isBookmarked = marks.pageBookmarks.length > 0;
     const hasOnlyBookmarks =
@@ -112,7 +113,7 @@ export function ReaderControls(props: ReaderControlsProps) {
             <ListenBar
                 book={book}
                 bottomOffset={
-                    insets.bottom + (areBarsVisible ? BOTTOM_BAR_HEIGHT + 8 : PAGE_BAND_HEIGHT)
+                    insets.bottom + (areBarsVisible ? bottomBarHeight + 8 : PAGE_BAND_HEIGHT)
                 }
             />
             {areBarsVisible ? (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/theme';
 import { PAGE_BAND_HEIGHT } from '../hooks/useReaderInsets';
 import { ReaderBar } from './ReaderBar';
 
@@ -39,7 +39,7 @@ export function TopBar({ title, hasText, isBookmarked, onSearch, onToggleBookmar
                     variant="bodyStrong"
                     textAlign="center"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                     style={{ flex: 1 }}
                 >
                     {title}

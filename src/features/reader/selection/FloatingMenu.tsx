@@ -8,7 +8,10 @@ import { calculateMenuPosition } from './menuPlacement';
 
 export const MENU_ROW_HEIGHT = 56;
 const MAX_MENU_WIDTH = 350;
-const SCREEN_MARGIN = 4;
+const SCREEN_MARGIN = 12;
+/** Below this screen width the seven full-size touch targets leave less of a margin. */
+const MIN_SPACIOUS_WIDTH = 360;
+const NARROW_SCREEN_MARGIN = 4;
 
 interface FloatingMenuProps {
     readonly rect: ViewRect;
@@ -21,11 +24,12 @@ export function FloatingMenu({ rect, children }: FloatingMenuProps) {
     const frame = useSafeAreaFrame();
     const insets = useSafeAreaInsets();
     const [height, setHeight] = useState(MENU_ROW_HEIGHT + 2);
+    const margin = frame.width < MIN_SPACIOUS_WIDTH ? NARROW_SCREEN_MARGIN : SCREEN_MARGIN;
     const bounds = {
-        x: insets.left + SCREEN_MARGIN,
-        y: insets.top + SCREEN_MARGIN,
-        width: frame.width - insets.left - insets.right - 2 * SCREEN_MARGIN,
-        height: frame.height - insets.top - insets.bottom - 2 * SCREEN_MARGIN,
+        x: insets.left + margin,
+        y: insets.top + margin,
+        width: frame.width - insets.left - insets.right - 2 * margin,
+        height: frame.height - insets.top - insets.bottom - 2 * margin,
     };
     const width = Math.min(MAX_MENU_WIDTH, bounds.width);
     return (

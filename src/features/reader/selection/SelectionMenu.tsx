@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
+import { LabelledIconButton } from '@/components/LabelledIconButton';
 import { Text } from '@/components/Text';
 import { showErrorToast, showToast } from '@/components/toast';
 import type { BookContent } from '@/domain/content';
@@ -25,7 +26,6 @@ import { setNoteDraft } from '@/features/annotations/noteDrafts';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { TextSelection } from '../bookView';
-import { LabelledIconButton } from '../components/LabelledIconButton';
 import { FloatingMenu, MENU_ROW_HEIGHT } from './FloatingMenu';
 
 /** Selected text, or a highlight that was tapped. */

@@ -20,6 +20,7 @@ export function RecentSearches({ history, onSelect, onClear }: RecentSearchesPro
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
             <Box
                 flexDirection="row"
+                flexWrap="wrap"
                 alignItems="center"
                 justifyContent="space-between"
                 marginTop="s"

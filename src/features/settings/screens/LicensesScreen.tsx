@@ -55,6 +55,7 @@ export function LicensesScreen() {
                     </Text>
                 }
                 maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
                 contentContainerStyle={padding}
             />

@@ -14,6 +14,7 @@ import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow, SwitchRow } from '@/components/SettingsRow';
 import { showErrorToast } from '@/components/toast';
 import { APP_SETTINGS, APP_THEME, TITLES_HIDDEN, updateAppSettings } from '@/core/appSettings';
+import { RebuildIndexRow } from '@/features/search/components/RebuildIndexRow';
 import { SyncSettingsGroup } from '@/features/sync/components/SyncSettingsGroup';
 import { usePreference } from '@/hooks/usePreference';
 import { formatFileSize } from '@/i18n/format';
@@ -91,6 +92,7 @@ export function SettingsScreen() {
                     value={usage && formatFileSize(usage.total)}
                     onPress={() => navigation.navigate('Storage')}
                 />
+                <RebuildIndexRow />
                 <SettingsRow
                     icon={Info}
                     label={t('about.title')}

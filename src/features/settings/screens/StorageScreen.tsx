@@ -9,7 +9,6 @@ import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Text } from '@/components/Text';
 import { showErrorToast, showToast } from '@/components/toast';
-import { RebuildIndexRow } from '@/features/search/components/RebuildIndexRow';
 import { formatFileSize } from '@/i18n/format';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { ThemeColor } from '@/theme/theme';
@@ -51,7 +50,6 @@ export function StorageScreen() {
                     disabled={clearing.isPending}
                     onPress={() => clearing.mutate()}
                 />
-                <RebuildIndexRow />
             </SettingsGroup>
         </ScrollScreen>
     );

@@ -74,7 +74,7 @@ function VoiceList({ voices, selectedVoice, onSelect }: VoiceListProps) {
                     />
                 ))}
             </Box>
-            <Text variant="small" margin="xs">
+            <Text variant="small" marginVertical="xs">
                 {t('voice.hint')}
             </Text>
         </>

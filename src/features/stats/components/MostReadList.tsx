@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDuration } from '@/i18n/format';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 import type { BookTotal } from '../readingSummary';
 
 function MostReadRow({
@@ -32,10 +33,10 @@ function MostReadRow({
             <BookCover book={book} width={36} />
             <Box flex={1} gap="s">
                 <Box flexDirection="row" alignItems="baseline" gap="s">
-                    <Text variant="bodyStrong" numberOfLines={1} style={{ flex: 1 }}>
+                    <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
                         {book.title}
                     </Text>
-                    <Text variant="caption">
+                    <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {isDeleted ? t('deletedBook', { duration }) : duration}
                     </Text>
                 </Box>

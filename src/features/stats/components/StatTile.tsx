@@ -1,5 +1,6 @@
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 
 export function StatTile({ label, value }: { readonly label: string; readonly value: number }) {
     return (
@@ -15,7 +16,7 @@ export function StatTile({ label, value }: { readonly label: string; readonly va
             <Text variant="subheader" numberOfLines={1} adjustsFontSizeToFit>
                 {value.toLocaleString()}
             </Text>
-            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {label}
             </Text>
         </Box>

@@ -23,7 +23,7 @@ import { useStreakDayCount } from '../hooks/useStreakDayCount';
 import { loadReadingSummary } from '../readingSummary';
 
 export function StatsScreen() {
-    const { t } = useTranslation('stats');
+    const { t } = useTranslation(['stats', 'common']);
     const { core } = useRuntime();
     const navigation = useNavigation();
     const [{ statsEnabled }] = usePreference(APP_SETTINGS);
@@ -60,7 +60,7 @@ export function StatsScreen() {
                         message={t('emptyMessage')}
                     >
                         <Button
-                            label={t('goToLibrary')}
+                            label={t('common:goToLibrary')}
                             onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
                         />
                     </EmptyState>

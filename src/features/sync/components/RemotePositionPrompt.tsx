@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { compareLocators, type Locator } from '@/domain/locator';
 import { formatPercent } from '@/i18n/format';
-import { FLOATING_SHADOW } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, FLOATING_SHADOW } from '@/theme/theme';
 import { useRemotePositionOffer } from '../hooks/useRemotePositionOffer';
 
 interface RemotePositionPromptProps {
@@ -50,8 +50,14 @@ export function RemotePositionPrompt({ bookId, locator, onJump }: RemotePosition
                 style={{ boxShadow: FLOATING_SHADOW }}
             >
                 <Box flex={1} gap="xxs">
-                    <Text variant="label">{t('remotePosition.title')}</Text>
-                    <Text variant="small" numberOfLines={1}>
+                    <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                        {t('remotePosition.title')}
+                    </Text>
+                    <Text
+                        variant="small"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
                         {offer.chapterLabel
                             ? t('remotePosition.location', { chapter: offer.chapterLabel, percent })
                             : percent}

@@ -51,7 +51,7 @@ export function AddressCard({ url, pin }: { readonly url: string; readonly pin: 
                     </Text>
                     <Icon icon={Copy} size={18} color="secondary" />
                 </Box>
-                <Text variant="title" fontWeight="700">
+                <Text variant="title" fontWeight="700" maxFontSizeMultiplier={1.2}>
                     {url}
                 </Text>
             </Touchable>
@@ -71,12 +71,7 @@ export function AddressCard({ url, pin }: { readonly url: string; readonly pin: 
                     gap="xs"
                 >
                     <Text variant="overline">{t('pin')}</Text>
-                    <Text
-                        variant="header"
-                        color="accent"
-                        letterSpacing={2}
-                        maxFontSizeMultiplier={1.4}
-                    >
+                    <Text variant="header" color="accent" letterSpacing={2}>
                         {`${pin.slice(0, 3)} ${pin.slice(3)}`}
                     </Text>
                 </Box>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { Box, type BoxProps } from '@/components/Box';
-import { Icon } from '@/components/Icon';
+import { Box, type BoxProps } from './Box';
+import { Icon } from './Icon';
 
 interface SelectionMarkProps extends BoxProps {
     readonly state: boolean | 'mixed';

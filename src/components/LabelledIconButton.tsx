@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, type ThemeColor } from '@/theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface LabelledIconButtonProps extends Partial<TouchableProps> {
     readonly icon: LucideIcon;
