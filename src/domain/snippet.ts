@@ -8,8 +8,12 @@ export interface Snippet {
 
 const CONTEXT_BEFORE_LENGTH = 48;
 const CONTEXT_AFTER_LENGTH = 64;
+/** A cut inside a longer word stays where it is, as in a script without spaces. */
+const MAX_DROPPED_WORD_LENGTH = 20;
 
-const SPACING_PATTERN = new RegExp(`[\\s${IMAGE_CHARACTER}]+`, 'g');
+/** Any spacing but a single space, which is most of it and needs no replacement. */
+const SPACING_PATTERN = new RegExp(`[\\s${IMAGE_CHARACTER}]{2,}|[^\\S ]|${IMAGE_CHARACTER}`, 'g');
+const UNPUNCTUATED_LINE_END_PATTERN = /([^\s.,:;!?…'"’”»)—。」\uFFFC])\n+(?=.)/g;
 
 /** Returns stored text as one line, without its line feeds, image characters and soft hyphens. */
 export function flattenText(text: string): string {
@@ -18,7 +22,25 @@ export function flattenText(text: string): string {
 
 /** Like `flattenText`, with a separator after a line that has no closing punctuation, such as a heading. */
 export function flattenContext(text: string): string {
-    return flattenText(text.replace(/([^\s.,:;!?…'"’”»)—。」\uFFFC])\n+(?=.)/g, '$1 · '));
+    return flattenText(
+        text.includes('\n') ? text.replace(UNPUNCTUATED_LINE_END_PATTERN, '$1 · ') : text,
+    );
+}
+
+function dropFirstWord(line: string): string {
+    const spaceIndex = line.indexOf(' ');
+    if (spaceIndex < 0 || spaceIndex > MAX_DROPPED_WORD_LENGTH)
+        return line.replace(/^[\uDC00-\uDFFF]/, '');
+    return line.slice(spaceIndex + 1);
+}
+
+/** Also drops the punctuation that an ellipsis replaces. */
+function dropLastWord(line: string): string {
+    const spaceIndex = line.lastIndexOf(' ');
+    if (spaceIndex < 0 || line.length - spaceIndex - 1 > MAX_DROPPED_WORD_LENGTH)
+        return line.replace(/[\uD800-\uDBFF]$/, '');
+    const isPunctuated = spaceIndex > 0 && '.,:;'.includes(line.charAt(spaceIndex - 1));
+    return line.slice(0, isPunctuated ? spaceIndex - 1 : spaceIndex);
 }
 
 /** Cuts the context of the match from `start` to `end` at word boundaries, and marks each cut. */
@@ -28,14 +50,8 @@ export function createSnippet(text: string, start: number, end: number): Snippet
     const before = flattenContext(text.slice(contextStart, start));
     const after = flattenContext(text.slice(end, contextEnd));
     return {
-        before:
-            contextStart > 0
-                ? `…${before.replace(/^\S{0,20} |^[\uDC00-\uDFFF]/, '')}`
-                : before.trimStart(),
+        before: contextStart > 0 ? `…${dropFirstWord(before)}` : before.trimStart(),
         match: flattenText(text.slice(start, end)),
-        after:
-            contextEnd < text.length
-                ? `${after.replace(/[.,:;]? \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`
-                : after.trimEnd(),
+        after: contextEnd < text.length ? `${dropLastWord(after)}…` : after.trimEnd(),
     };
 }
