@@ -1,6 +1,19 @@
 import { BOOK_NUMBER_SQL } from './bookNumberSql';
 import type { SqlExecutor } from './database';
 
+/** Returns the text length of each converted chapter, in reading order. */
+export async function listChapterLengths(
+    executor: SqlExecutor,
+    contentId: string,
+): Promise<number[]> {
+    const row = await executor.selectOne<{ lengths: string }>(
+        `SELECT json_group_array(textLength ORDER BY chapterIndex) AS lengths
+         FROM chapters WHERE bookNumber = ${BOOK_NUMBER_SQL}`,
+        [contentId],
+    );
+    return JSON.parse(row!.lengths) as number[];
+}
+
 /** Returns the plain text of the chapters from `startIndex` up to `endIndex`, which is excluded. */
 export async function readChapterTexts(
     executor: SqlExecutor,

@@ -1,10 +1,8 @@
 import type { Core } from '@/core/core';
-import { listChapterSummaries } from '@/database/chapterRepository';
-import { readChapterTexts } from '@/database/chapterTextRepository';
-import type { ChapterSummary } from '@/domain/content';
+import { listChapterLengths, readChapterTexts } from '@/database/chapterTextRepository';
 import type { LocatorRange } from '@/domain/locator';
 import { createSnippet, type Snippet } from '@/domain/snippet';
-import { createSearchPattern } from './searchPattern';
+import { createMatchFinder } from './searchPattern';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
@@ -33,10 +31,10 @@ export function isSearchableQuery(query: string): boolean {
     return query.trim().length >= MIN_QUERY_LENGTH;
 }
 
-function findBatchEnd(chapters: readonly ChapterSummary[], startIndex: number): number {
+function findBatchEnd(chapterLengths: readonly number[], startIndex: number): number {
     let endIndex = startIndex;
-    for (let length = 0; endIndex < chapters.length && length < BATCH_LENGTH; endIndex += 1) {
-        length += chapters[endIndex]?.textLength ?? 0;
+    for (let length = 0; endIndex < chapterLengths.length && length < BATCH_LENGTH; endIndex += 1) {
+        length += chapterLengths[endIndex] ?? 0;
     }
     return endIndex;
 }
@@ -48,12 +46,12 @@ export async function searchBook(
     query: string,
     { maxMatchCount = Infinity, signal, textCache = [] }: SearchOptions = {},
 ): Promise<BookMatch[]> {
-    const pattern = isSearchableQuery(query) ? createSearchPattern(query) : null;
-    if (!pattern) return [];
-    const chapters = await listChapterSummaries(contentDatabase, contentId);
+    const findMatch = isSearchableQuery(query) ? createMatchFinder(query) : null;
+    if (!findMatch) return [];
+    const chapterLengths = await listChapterLengths(contentDatabase, contentId);
     const matches: BookMatch[] = [];
-    for (let startIndex = 0; startIndex < chapters.length && !signal?.aborted;) {
-        const endIndex = findBatchEnd(chapters, startIndex);
+    for (let startIndex = 0; startIndex < chapterLengths.length && !signal?.aborted;) {
+        const endIndex = findBatchEnd(chapterLengths, startIndex);
         // Also awaited for a cached batch, which reads no rows, to let the screen respond.
         const firstUnreadIndex = Math.min(textCache.length, endIndex);
         const texts = await readChapterTexts(
@@ -65,9 +63,13 @@ export async function searchBook(
         texts.forEach((text, index) => (textCache[firstUnreadIndex + index] = text));
         for (let chapterIndex = startIndex; chapterIndex < endIndex; chapterIndex += 1) {
             const chapterText = textCache[chapterIndex] ?? '';
-            for (let match; (match = pattern.exec(chapterText));) {
-                const start = { chapterIndex, offset: match.index };
-                const end = { chapterIndex, offset: pattern.lastIndex };
+            for (
+                let match = findMatch(chapterText, 0);
+                match;
+                match = findMatch(chapterText, match.end)
+            ) {
+                const start = { chapterIndex, offset: match.start };
+                const end = { chapterIndex, offset: match.end };
                 matches.push({ range: { start, end }, chapterText });
                 if (matches.length >= maxMatchCount) return matches;
             }

@@ -2,6 +2,12 @@ import { foldText, getVariants, IGNORED_CLASS, LIGATURES } from '@/domain/textFo
 
 const TOKEN_PATTERN = /\s+|\.\.\.|[ao]e|ss|f[il]|./gu;
 
+/** The rarest in English first. The order affects only the speed of a search. */
+const CHARACTERS_BY_RARITY = 'zqjxkvbpgyfwcmuldrhsnioate ';
+
+/** Returns the first match in `text` that starts at or after `minOffset`. */
+type MatchFinder = (text: string, minOffset: number) => { start: number; end: number } | null;
+
 function createCharacterClass(character: string): string {
     // The pattern has no `u` flag, so a surrogate pair cannot be in a class.
     if (character.length > 1) return character;
@@ -16,12 +22,46 @@ function createTokenSource(token: string): string {
     return token in LIGATURES ? `(?:${source}|[${LIGATURES[token]}])` : source;
 }
 
+function splitIntoTokens(query: string): string[] {
+    return foldText(query).trim().match(TOKEN_PATTERN) ?? [];
+}
+
+function createSource(tokens: readonly string[]): string {
+    return `${tokens.map(createTokenSource).join(`${IGNORED_CLASS}*`)}[\\u0300-\\u036F]*`;
+}
+
 /**
  * Returns a global pattern that finds `query` whatever its case, accents, quotes and spacing, or null
  * if `query` has nothing to find. The text is never normalized, so match offsets are exact.
  */
 export function createSearchPattern(query: string): RegExp | null {
-    const sources = foldText(query).trim().match(TOKEN_PATTERN)?.map(createTokenSource);
-    if (!sources) return null;
-    return new RegExp(`${sources.join(`${IGNORED_CLASS}*`)}[\\u0300-\\u036F]*`, 'g');
+    const tokens = splitIntoTokens(query);
+    return tokens.length > 0 ? new RegExp(createSource(tokens), 'g') : null;
+}
+
+/** A token that starts with an unlisted character, such as a digit, counts as the rarest. */
+function findRarestTokenIndex(tokens: readonly string[]): number {
+    const ranks = tokens.map((token) => CHARACTERS_BY_RARITY.indexOf(token.charAt(0)));
+    return ranks.indexOf(Math.min(...ranks));
+}
+
+/**
+ * Returns a function that finds the same matches as `createSearchPattern(query)`, in less time. A scan
+ * stops wherever its first character occurs, so this one scans for the part of `query` from its
+ * rarest character, and then looks behind for the whole.
+ */
+export function createMatchFinder(query: string): MatchFinder | null {
+    const tokens = splitIntoTokens(query);
+    if (tokens.length === 0) return null;
+    const suffixSource = createSource(tokens.slice(findRarestTokenIndex(tokens)));
+    const pattern = new RegExp(`${suffixSource}(?<=(${createSource(tokens)}))`, 'g');
+
+    return (text, minOffset) => {
+        pattern.lastIndex = minOffset;
+        for (let match; (match = pattern.exec(text)); pattern.lastIndex = match.index + 1) {
+            const start = pattern.lastIndex - match[1]!.length;
+            if (start >= minOffset) return { start, end: pattern.lastIndex };
+        }
+        return null;
+    };
 }
