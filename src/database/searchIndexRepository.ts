@@ -63,28 +63,51 @@ export async function clearSearchIndex(executor: SqlExecutor): Promise<void> {
     await executor.run('DELETE FROM search_progress');
 }
 
-/**
- * Returns the hits of the first book from `minBookNumber`. It seeks in the index, so its cost
- * does not grow with the number of hits. A prefix query has no such seek: use `scanBookHits`.
- */
-export async function seekBookHits(
+/** FTS5 applies `maxChunkId` only after it has found a hit beyond it, which can be many books away. */
+async function listHitChunkIds(
     executor: SqlExecutor,
     expression: string,
-    minBookNumber: number,
-    chunkLimit: number,
-): Promise<BookHits | null> {
-    const firstHit = await executor.selectOne<{ chunkId: number }>(
-        'SELECT rowid AS chunkId FROM search_index WHERE search_index MATCH ? AND rowid >= CAST(? AS INTEGER) ORDER BY rowid LIMIT 1',
-        [expression, minBookNumber * CHUNK_ID_STRIDE],
-    );
-    if (!firstHit) return null;
-    const bookNumber = Math.floor(firstHit.chunkId / CHUNK_ID_STRIDE);
+    minChunkId: number,
+    maxChunkId: number,
+    limit: number,
+): Promise<number[]> {
     const rows = await executor.selectAll<{ chunkId: number }>(
         `SELECT rowid AS chunkId FROM search_index
          WHERE search_index MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) ORDER BY rowid LIMIT ?`,
-        [expression, firstHit.chunkId, (bookNumber + 1) * CHUNK_ID_STRIDE - 1, chunkLimit],
+        [expression, minChunkId, maxChunkId, limit],
     );
-    return { bookNumber, chunkIds: rows.map((row) => row.chunkId) };
+    return rows.map((row) => row.chunkId);
+}
+
+/**
+ * Yields the hits of each book in turn. It seeks in the index, so its cost does not grow with the
+ * number of hits. A prefix query has no such seek: use `scanBookHits`.
+ */
+export async function* seekBookHits(
+    executor: SqlExecutor,
+    expression: string,
+    chunkLimit: number,
+): AsyncGenerator<BookHits> {
+    for (let minChunkId = 0; ;) {
+        // A rare phrase has its second hit in a later book, and the next seek then starts there.
+        const [firstChunkId, secondChunkId] = await listHitChunkIds(
+            executor,
+            expression,
+            minChunkId,
+            Number.MAX_SAFE_INTEGER,
+            2,
+        );
+        if (firstChunkId === undefined) return;
+        const bookNumber = Math.floor(firstChunkId / CHUNK_ID_STRIDE);
+        const lastChunkId = (bookNumber + 1) * CHUNK_ID_STRIDE - 1;
+        const chunkIds =
+            secondChunkId !== undefined && secondChunkId <= lastChunkId
+                ? await listHitChunkIds(executor, expression, firstChunkId, lastChunkId, chunkLimit)
+                : [firstChunkId];
+        yield { bookNumber, chunkIds };
+        if (secondChunkId === undefined) return;
+        minChunkId = Math.max(secondChunkId, lastChunkId + 1);
+    }
 }
 
 /** Returns the hits of every book from one pass over the index. */

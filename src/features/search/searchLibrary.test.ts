@@ -81,6 +81,17 @@ test('lists each book once across pages, whole words before prefixes', async () 
     );
 });
 
+test('gives each book its own matches, whether it has none, one or several', async () => {
+    const passageWithMatch = `A heron stood. ${'Filler words here. '.repeat(150)}`;
+    const { core } = await createIndexedLibrary(
+        ...[1, 0, 1, 2, 0, 1, 8, 1].map((count) => `Start. ${passageWithMatch.repeat(count)}`),
+    );
+
+    const results = await listAllResults(core, '"heron"');
+
+    expect(results.map((result) => result.matches.length)).toEqual([1, 1, 2, 1, 3, 1]);
+});
+
 test('accepts any input without a syntax error', async () => {
     const { core } = await createIndexedLibrary('Some text.');
     const operators = fc

@@ -80,17 +80,9 @@ async function* iterateBookHits(
     query: LibraryQuery,
 ): AsyncGenerator<BookHits> {
     const yieldedBookNumbers = new Set<number>();
-    for (let minBookNumber = 0; ;) {
-        const hits = await seekBookHits(
-            contentDatabase,
-            query.exactExpression,
-            minBookNumber,
-            CHUNK_LIMIT,
-        );
-        if (!hits) break;
+    for await (const hits of seekBookHits(contentDatabase, query.exactExpression, CHUNK_LIMIT)) {
         yield hits;
         yieldedBookNumbers.add(hits.bookNumber);
-        minBookNumber = hits.bookNumber + 1;
     }
     if (query.prefixExpression === null) return;
     const prefixHits = await scanBookHits(contentDatabase, query.prefixExpression, CHUNK_LIMIT);
