@@ -43,7 +43,11 @@ async function importFile(
         throw new AppError('fileTooLarge', `size ${size} exceeds ${MAX_FILE_SIZE}`);
 
     const contentId = core.createId();
-    const input = { path: getTemporaryPath(contentId), fileName: path.basename(filePath) };
+    const input = {
+        path: getTemporaryPath(contentId),
+        fileName: path.basename(filePath),
+        contentId,
+    };
     try {
         await core.files.copyFromUri(pathToFileURL(filePath).href, input.path);
         const inspection = await converter.inspectFile({
@@ -66,7 +70,6 @@ async function importFile(
             ...input,
             path: bookPath,
             format,
-            contentId,
         });
         const text = (await readConvertedOutput(core, contentId)).text.replaceAll(
             IMAGE_CHARACTER,

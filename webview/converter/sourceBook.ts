@@ -48,18 +48,24 @@ export interface SourceTocEntry {
 /** Bytes are faster, since the engine keeps a blob in another process. */
 export type SourceData = Blob | Uint8Array<ArrayBuffer>;
 
-/** What every format module returns. The converter sanitizes, splits and stores it. */
-export interface SourceBook {
-    readonly metadata: BookMetadata;
+/** What the converter sanitizes, splits and stores. */
+export interface SourceContent {
     readonly presentation?: Partial<Presentation>;
     /** One per page in PDF, DjVu and comics. The HTML of an image page is never loaded. */
     readonly chapters: readonly SourceChapter[];
-    /** Where this is empty, the converter builds the contents from the headings. */
-    readonly toc: readonly SourceTocEntry[];
-    /** Returns the full-size cover. The converter makes the thumbnail. */
-    loadCover?(): Promise<SourceData | null>;
+    /** Where this gives no entries, the converter builds the contents from the headings. */
+    loadToc?(): Promise<readonly SourceTocEntry[]>;
     /** Returns the image, stylesheet or font at a resolved path, or null if it is absent. */
     loadResource?(path: string): Promise<SourceData | null>;
+}
+
+/** What every format module returns. The library lists a book by its metadata and cover alone. */
+export interface SourceBook {
+    readonly metadata: BookMetadata;
+    /** Returns the full-size cover. The converter makes the thumbnail. */
+    loadCover?(): Promise<SourceData | null>;
+    /** Does the parsing that only a conversion needs. */
+    loadContent(): Promise<SourceContent>;
     /** Comics and DjVu: yields each requested page as an image file, in any order. */
     renderPages?(pageIndexes: readonly number[]): AsyncIterable<{ pageIndex: number; image: Blob }>;
     close?(): Promise<void> | void;

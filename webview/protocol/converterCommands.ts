@@ -7,6 +7,7 @@ const inputFileSchema = z.object({
     uri: z.string(),
     name: z.string(),
     size: z.number(),
+    contentId: z.optional(z.string()),
     password: z.optional(z.string()),
 });
 

@@ -50,7 +50,7 @@ const tocEntrySchema = z.object({
 });
 
 const batchSchema = z.object({
-    /** In the first batch only. */
+    /** In the first batch only, which has no rows. */
     header: headerSchema.optional(),
     files: z.array(fileWriteSchema),
     stylesheets: z.array(z.object({ stylesheetIndex: z.number(), css: z.string() })),

@@ -59,7 +59,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     inspectFile: ({ nodeConverter: { core, converter } }, provide) =>
         provide(async (data, fileName, password) => {
             const contentId = core.createId();
-            const input = { path: getTemporaryPath(contentId), fileName, password };
+            const input = { path: getTemporaryPath(contentId), fileName, contentId, password };
             await core.files.write(input.path, data);
             const inspection = await converter.inspectFile({
                 ...input,

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { buildComicPage } from '@dev/fixtures/comicFile';
 import { buildEpub } from '@dev/fixtures/epubBuilder';
 import { readConvertedOutput } from '@dev/node/converterOutput';
+import { findContent } from '@/database/contentRepository';
+import type { BookContent } from '@/domain/content';
 import { getCoverPath, getResourceDirectory } from '@/domain/storagePaths';
 import { expect, test } from './converterTest';
 
@@ -46,6 +48,53 @@ for (const version of [2, 3] as const) {
         expect([...head]).toEqual([0xff, 0xd8]);
     });
 }
+
+test('scales the whole of a JPEG cover into its thumbnail', async ({
+    page,
+    inspectFile,
+    nodeConverter,
+}) => {
+    const base64 = await page.evaluate(() => {
+        const canvas = Object.assign(document.createElement('canvas'), {
+            width: 1400,
+            height: 2100,
+        });
+        const context = canvas.getContext('2d')!;
+        context.fillStyle = 'red';
+        context.fillRect(1300, 2000, 100, 100);
+        return canvas.toDataURL('image/jpeg').split(',')[1]!;
+    });
+    const cover = { fileName: 'front.jpg', data: Buffer.from(base64, 'base64') };
+
+    const { contentId } = await inspectFile(buildEpub({ cover, chapters }), 'a.epub');
+
+    const bytes = await nodeConverter.core.files.readBytes(getCoverPath(contentId), 0, 100_000);
+    const thumbnail = await page.evaluate(
+        async (values) => {
+            const bitmap = await createImageBitmap(new Blob([Uint8Array.from(values)]));
+            const { width, height } = bitmap;
+            const context = new OffscreenCanvas(width, height).getContext('2d')!;
+            context.drawImage(bitmap, 0, 0);
+            const [red = 0, green = 0] = context.getImageData(width - 10, height - 10, 1, 1).data;
+            return { width, height, isCornerRed: red - green > 200 };
+        },
+        [...bytes],
+    );
+    expect(thumbnail).toEqual({ width: 480, height: 720, isCornerRed: true });
+});
+
+test('stores the chapter count before the first chapter', async ({
+    inspectFile,
+    nodeConverter: { core, converter },
+}) => {
+    const { input, contentId } = await inspectFile(buildEpub({ chapters }), 'a.epub');
+    const snapshots: Promise<BookContent | null>[] = [];
+    const onProgress = () => void snapshots.push(findContent(core.contentDatabase, contentId));
+
+    await converter.convertBook({ ...input, format: 'epub', contentId, onProgress });
+
+    expect(await snapshots[0]).toMatchObject({ chapterCount: 2, chapters: [] });
+});
 
 test('resolves nested contents to locators', async ({ convertFile }) => {
     const nav = `<nav epub:type="toc"><ol><li><span>Book</span><ol><li><a href="chapter2.xhtml#part">Part</a></li></ol></li></ol></nav>`;
@@ -200,7 +249,8 @@ test('converts the right book when two files share a name and a size', async ({
     nodeConverter,
 }) => {
     const { core, converter } = nodeConverter;
-    const { contentId, input } = await inspectFile('<p>aaa</p>', 'a.html');
+    const { input } = await inspectFile('<p>aaa</p>', 'a.html');
+    const contentId = core.createId();
     await core.files.write(`${input.path}-other`, '<p>bbb</p>');
 
     await converter.convertBook({

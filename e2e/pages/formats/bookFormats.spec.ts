@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { buildComicPage } from '@dev/fixtures/comicFile';
 import { buildFb2 } from '@dev/fixtures/fb2File';
 import { buildMobi, buildPalmDoc } from '@dev/fixtures/mobiFile';
 import { expect, test } from '../converter/converterTest';
@@ -18,6 +19,22 @@ test('reads the metadata of a zipped FB2 file', async ({ convertFile }) => {
         seriesIndex: 2,
     });
 });
+
+const COVER_BASE64 = buildComicPage(0).toString('base64');
+
+for (const [form, data] of Object.entries({
+    text: COVER_BASE64,
+    CDATA: `<![CDATA[${COVER_BASE64}]]>`,
+})) {
+    test(`finds an FB2 cover that is stored as ${form}`, async ({ inspectFile }) => {
+        const xml = buildFb2(`${FB2_BODY}<binary id="front.bmp">${data}</binary>`).replace(
+            '</title-info>',
+            '<coverpage><image l:href="#front.bmp"/></coverpage>$&',
+        );
+
+        expect((await inspectFile(xml, 'book.fb2')).inspection).toMatchObject({ hasCover: true });
+    });
+}
 
 test('makes an FB2 note a footnote link', async ({ convertFile }) => {
     const xml = buildFb2(
@@ -45,8 +62,8 @@ test('reads an FB2 file with overlapping and unclosed elements', async ({ conver
     expect((await convertFile(buildFb2(body), 'book.fb2')).text).toBe('One\nTwo three\n');
 });
 
-test('refuses a truncated FB2 file as damaged', async ({ convertFile }) => {
-    await expect(convertFile(buildFb2(FB2_BODY).slice(0, -30), 'book.fb2')).rejects.toMatchObject({
+test('refuses a truncated FB2 file as damaged', async ({ inspectFile }) => {
+    await expect(inspectFile(buildFb2(FB2_BODY).slice(0, -30), 'book.fb2')).rejects.toMatchObject({
         code: 'fileDamaged',
     });
 });

@@ -6,6 +6,8 @@ export interface ConverterInput {
     readonly path: string;
     /** The name that the user knows the file by. */
     readonly fileName: string;
+    /** Lets a conversion reuse what the inspection parsed, although the file has moved since. */
+    readonly contentId?: string;
     readonly password?: string;
     readonly signal?: AbortSignal;
 }
@@ -37,6 +39,8 @@ export interface ConversionRequest extends ConverterInput {
     readonly contentId: string;
     /** `fraction` is from 0 to 1. */
     onProgress?(fraction: number): void;
+    /** Called after each commit of chapters but the last. The conversion pauses until it resolves. */
+    afterChapters?(): Promise<void>;
 }
 
 export interface ExtractionRequest extends ConverterInput {

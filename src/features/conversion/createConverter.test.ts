@@ -136,6 +136,33 @@ test('an inspection runs between the batches of a conversion', async () => {
     expect(await receiveCommand()).toMatchObject({ type: 'reply', callId: 1 });
 });
 
+test('a paused conversion continues when its pause ends', async () => {
+    const { converter, receiveCommand, callApp } = await createTestContext();
+    const steps: string[] = [];
+    const afterChapters = () => new Promise(setImmediate).then(() => void steps.push('pauseEnd'));
+    void converter.convertBook({ ...convertRequest, afterChapters });
+    await receiveCommand();
+
+    await callApp(firstBatchCall).then(() => steps.push('reply'));
+
+    expect(steps).toEqual(['pauseEnd', 'reply']);
+});
+
+test('an inspection does not wait for a paused conversion', async () => {
+    const { converter, receiveCommand, sendEvent, answerInspection } = await createTestContext();
+    await new Promise<void>((resolve) => {
+        const afterChapters = () => new Promise<void>(() => resolve());
+        void converter.convertBook({ ...convertRequest, afterChapters });
+        void receiveCommand().then(() =>
+            sendEvent({ type: 'call', callId: 1, call: firstBatchCall }),
+        );
+    });
+
+    const [result] = await Promise.all([converter.inspectFile(inspectRequest), answerInspection()]);
+
+    expect(result).toEqual(inspection);
+});
+
 test('a conversion restarts when another file crashes the page', async () => {
     const { converter, host, receiveCommand, callApp } = await createTestContext();
     void converter.convertBook(convertRequest);

@@ -1,6 +1,10 @@
 import type { ConverterJob } from '@webview/protocol/converterCommands';
 import { LARGE_FILE_SIZE } from '@webview/protocol/converterLimits';
-import { conversionResultSchema, inspectionSchema } from '@webview/protocol/converterEvents';
+import {
+    conversionResultSchema,
+    inspectionSchema,
+    type ContentBatch,
+} from '@webview/protocol/converterEvents';
 import type { Core } from '@/core/core';
 import { AppError, getErrorCode } from '@/domain/errors';
 import { getResourceDirectory } from '@/domain/storagePaths';
@@ -22,7 +26,7 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
     const queue = createJobQueue();
 
     async function runJob(
-        { path, fileName, password, signal }: ConverterInput,
+        { path, fileName, contentId, password, signal }: ConverterInput,
         job: ConverterJob,
         hooks: JobHooks = {},
     ): Promise<unknown> {
@@ -30,7 +34,8 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
             const size = await core.files.getFileSize(path);
             if (size === null) throw new AppError('fileMissing', `no file exists at ${path}`);
             if (size === 0) throw new AppError('fileEmpty', `${fileName} has a size of 0`);
-            const file = { path, uri: core.files.getUri(path), name: fileName, size, password };
+            const uri = core.files.getUri(path);
+            const file = { path, uri, name: fileName, size, contentId, password };
             const result = await mount.runOnPage(
                 (session) => driveJob(session, { ...hooks, core, services, job, file, signal }),
                 size > LARGE_FILE_SIZE && job.kind !== 'render',
@@ -61,10 +66,16 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
             );
         },
         convertBook(request) {
-            const { format, contentId, onProgress, signal } = request;
+            const { format, contentId, onProgress, afterChapters, signal } = request;
             const resourceDirectory = getResourceDirectory(contentId);
             const job = { kind: 'convert', format, resourceDirectory } as const;
-            return queue.runLongJob(async (afterBatch) => {
+            return queue.runLongJob(async (yieldToShortJobs) => {
+                function afterBatch({ chapters, toc }: ContentBatch): Promise<void> {
+                    return yieldToShortJobs(
+                        chapters.length > 0 && !toc ? afterChapters?.() : undefined,
+                    );
+                }
+
                 for (;;) {
                     const storeBatch = createBatchStore(core, contentId);
                     const result = await runJob(request, job, {

@@ -1,4 +1,5 @@
 import type { InputFile } from '@webview/protocol/converterCommands';
+import type { ContentBatch } from '@webview/protocol/converterEvents';
 import { AppError, getErrorCode } from '@/domain/errors';
 import { performCall, type CallContext } from './appCalls';
 import { createCancelledError } from './jobQueue';
@@ -9,7 +10,7 @@ export interface JobRun extends Omit<CallContext, 'scratchDirectory'> {
     readonly signal?: AbortSignal;
     onProgress?(fraction: number): void;
     /** Awaited after each batch is committed, while the page waits for its acknowledgement. */
-    afterBatch?(): Promise<void>;
+    afterBatch?(batch: ContentBatch): Promise<void>;
 }
 
 /** The result of a job whose page was lost to another job that ran between its batches. */
@@ -44,7 +45,7 @@ export async function driveJob(session: PageSession, run: JobRun): Promise<unkno
             if (signal?.aborted) throw createCancelledError();
             const value = await performCall({ ...run, scratchDirectory }, call);
             if (call.name === 'storeBatch' && !session.isClosed()) {
-                await run.afterBatch?.();
+                await run.afterBatch?.(call.batch);
                 if (session.isClosed()) return INTERRUPTED;
             }
             session.sendCommand({ type: 'reply', callId, value });

@@ -5,8 +5,9 @@ import { createSerialQueue } from '@/utils/serialQueue';
 export interface JobQueue {
     /** Runs `job` ahead of queued long jobs, or when the running long job yields. */
     runShortJob<Result>(job: () => Promise<Result>, signal?: AbortSignal): Promise<Result>;
+    /** `yieldToShortJobs` first waits for `pause`, but only until a short job is queued. */
     runLongJob<Result>(
-        job: (yieldToShortJobs: () => Promise<void>) => Promise<Result>,
+        job: (yieldToShortJobs: (pause?: Promise<void>) => Promise<void>) => Promise<Result>,
         signal?: AbortSignal,
     ): Promise<Result>;
 }
@@ -35,20 +36,28 @@ function deferJob<Result>(
 export function createJobQueue(): JobQueue {
     const enqueue = createSerialQueue();
     const shortJobs: (() => Promise<void>)[] = [];
+    let endPause = (): void => undefined;
 
     async function runShortJobs(): Promise<void> {
         for (const startJob of shortJobs.splice(0)) await startJob();
+    }
+
+    async function yieldToShortJobs(pause?: Promise<void>): Promise<void> {
+        if (pause && shortJobs.length === 0)
+            await Promise.race([pause, new Promise<void>((resolve) => (endPause = resolve))]);
+        await runShortJobs();
     }
 
     return {
         runShortJob: (job, signal) =>
             deferJob(job, signal, (startJob) => {
                 shortJobs.push(startJob);
+                endPause();
                 void enqueue(runShortJobs);
             }),
         runLongJob: (job, signal) =>
             deferJob(
-                () => job(runShortJobs),
+                () => job(yieldToShortJobs),
                 signal,
                 (startJob) => void enqueue(() => runShortJobs().then(startJob)),
             ),

@@ -1,5 +1,5 @@
-import type { ConversionHook } from '@dev/testing/fakeConverter';
-import { listLiveBooks } from '@dev/testing/testBooks';
+import { createFakeConverter, type ConversionHook } from '@dev/testing/fakeConverter';
+import { addTestBook, listLiveBooks } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import {
     createRequest,
@@ -11,11 +11,16 @@ import {
     waitForQuestion,
 } from '@dev/testing/testImporter';
 import { updateBookDeviceState } from '@/database/bookRepository';
+import { insertConversionJobs } from '@/database/conversionJobRepository';
 import { listHighlights } from '@/database/highlightRepository';
 import { AppError } from '@/domain/errors';
 import { deleteBooks } from '@/features/library/deleteBooks';
 import { pdfPasswords } from '@/features/reader/pdfView/pdfPasswords';
-import { PREEMPTION_DELAY_MS } from './conversionQueue';
+import {
+    createConversionQueue,
+    PREEMPTION_DELAY_MS,
+    READER_START_PAUSE_MS,
+} from './conversionQueue';
 
 /** The first conversion runs until it is aborted. `started` resolves when it is running. */
 function createEndlessConversion() {
@@ -32,6 +37,44 @@ function createEndlessConversion() {
     });
     return { afterConversion, started };
 }
+
+/** Stores one job, whose conversion commits chapters twice. The clock records and skips delays. */
+async function createQueueWithJob() {
+    const core = await createTestCore();
+    const book = await addTestBook(core);
+    const contentId = book.contentId!;
+    await core.files.write(book.filePath!, '{}');
+    await insertConversionJobs(core.libraryDatabase, [contentId], { shouldReanchor: false });
+    const delaysMs: number[] = [];
+    const schedule = (callback: () => void, delayMs: number) => {
+        delaysMs.push(delayMs);
+        callback();
+        return () => undefined;
+    };
+    const converter = createFakeConverter(core, async ({ afterChapters }) => {
+        await afterChapters?.();
+        await afterChapters?.();
+    });
+    const queue = createConversionQueue({ ...core, clock: { ...core.clock, schedule } }, converter);
+    return { queue, contentId, delaysMs };
+}
+
+test('pauses the conversion of an opened book once', async () => {
+    const { queue, contentId, delaysMs } = await createQueueWithJob();
+
+    await queue.runJobFirst(contentId);
+
+    expect(delaysMs).toEqual([READER_START_PAUSE_MS]);
+});
+
+test('does not pause the conversion of a book that nobody has opened', async () => {
+    const { queue, delaysMs } = await createQueueWithJob();
+
+    queue.resume();
+    await queue.waitUntilIdle();
+
+    expect(delaysMs).toEqual([]);
+});
 
 test('converts an opened book first, then repeats the conversion that it interrupted', async () => {
     const core = await createTestCore();

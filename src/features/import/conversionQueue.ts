@@ -13,6 +13,9 @@ import { runConversionJob } from './runConversionJob';
 /** How long a running job may continue once other work waits for the converter. */
 export const PREEMPTION_DELAY_MS = 250;
 
+/** How long a job pauses once its book is opened, so that the reader page starts on an idle CPU. */
+export const READER_START_PAUSE_MS = 200;
+
 export type ConversionEvent = { readonly bookId: string } & (
     | { readonly kind: 'progress'; readonly fraction: number }
     | { readonly kind: 'ended'; readonly errorCode: ErrorCode | null }
@@ -68,6 +71,16 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
         }, PREEMPTION_DELAY_MS);
     }
 
+    /** Returns a function that pauses once: on its first call after `contentId` is requested. */
+    function createReaderStartPause(contentId: string): () => Promise<void> {
+        let hasPaused = false;
+        return async () => {
+            if (hasPaused || !waiters.has(contentId)) return;
+            hasPaused = true;
+            await new Promise<void>((resolve) => clock.schedule(resolve, READER_START_PAUSE_MS));
+        };
+    }
+
     async function runJob(job: ConversionJob): Promise<void> {
         const { contentId, bookId } = job;
         const controller = new AbortController();
@@ -85,6 +98,7 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
             await runConversionJob(core, converter, job, {
                 signal: controller.signal,
                 onProgress: (fraction) => events.emit({ kind: 'progress', bookId, fraction }),
+                afterChapters: createReaderStartPause(contentId),
             });
             takeWaiters(contentId).forEach((waiter) => waiter.resolve());
         } catch (error) {

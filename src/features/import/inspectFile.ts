@@ -19,7 +19,7 @@ export async function inspectFile(
 ): Promise<FileInspection> {
     let password = pdfPasswords.get(contentId);
     for (;;) {
-        const request = { path, fileName, password, coverPath: getCoverPath(contentId) };
+        const request = { path, fileName, contentId, password, coverPath: getCoverPath(contentId) };
         try {
             reportProgress('inspecting');
             const inspection = await converter.inspectFile(request);

@@ -27,7 +27,7 @@ const TRANSIENT_CODES: readonly ErrorCode[] = [
     'fileMissing',
 ];
 
-type JobOptions = Pick<ConversionRequest, 'signal' | 'onProgress'>;
+type JobOptions = Pick<ConversionRequest, 'signal' | 'onProgress' | 'afterChapters'>;
 
 export function isTransientError(errorCode: ErrorCode): boolean {
     return TRANSIENT_CODES.includes(errorCode);

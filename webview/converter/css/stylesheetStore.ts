@@ -1,7 +1,7 @@
 import { toBytes } from '../files/writeFile';
 import type { BatchWriter } from '../jobs/batchWriter';
 import { resolveReference } from '../paths';
-import type { SourceBook } from '../sourceBook';
+import type { SourceContent } from '../sourceBook';
 import { removeUnstorableCharacters } from '../text/cleanText';
 import { sanitizeStylesheet, type CssContext, type SanitizedSheet } from './sanitizeCss';
 
@@ -25,7 +25,7 @@ function appliesToScreen(element: Element): boolean {
 }
 
 export function createStylesheetStore(
-    book: SourceBook,
+    content: SourceContent,
     writer: BatchWriter,
     createCssContext: (basePath: string) => CssContext,
 ): StoreStylesheets {
@@ -63,7 +63,7 @@ export function createStylesheetStore(
         const path = resolveReference(reference, basePath)?.path;
         if (path === undefined) return [];
         return storeOnce(path, async () => {
-            const data = await book.loadResource?.(path);
+            const data = await content.loadResource?.(path);
             const bytes = data && (await toBytes(data));
             if (!bytes || bytes.length > MAX_STYLESHEET_SIZE) return [];
             return storeSheet(new TextDecoder().decode(bytes), path);

@@ -25,7 +25,8 @@ function createEmptyBatch(): ContentBatch {
     return { files: [], stylesheets: [], segments: [], chunks: [], chapters: [] };
 }
 
-export function createBatchWriter(header: ContentHeader): BatchWriter {
+/** Stores `header` at once, so that the reader page loads while the first chapter converts. */
+export async function startBatchWriter(header: ContentHeader): Promise<BatchWriter> {
     let batch: ContentBatch = { ...createEmptyBatch(), header };
     let batchSize = 0;
     let convertedChapterCount = 0;
@@ -40,6 +41,7 @@ export function createBatchWriter(header: ContentHeader): BatchWriter {
         sendEvent({ type: 'progress', fraction: convertedChapterCount / header.chapterCount });
     }
 
+    await sendBatch();
     return {
         async add(kind, row, size) {
             (batch[kind] as (typeof row)[]).push(row);

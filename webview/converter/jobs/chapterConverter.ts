@@ -10,7 +10,7 @@ import { sanitizeBody } from '../html/sanitizeBody';
 import { serializeSegments } from '../html/serializeSegments';
 import { tokenizeBody, type TokenizedBody } from '../html/tokenizeBody';
 import { createResourceStore } from '../resources/resourceStore';
-import type { SourceBook, SourceChapter } from '../sourceBook';
+import type { SourceContent, SourceChapter } from '../sourceBook';
 import { cleanLabel } from '../text/cleanText';
 import type { BatchWriter } from './batchWriter';
 
@@ -19,7 +19,7 @@ export interface ConvertedChapter extends Omit<TokenizedBody, 'tokens'> {
 }
 
 interface ChapterConverterOptions extends Pick<LinkContext, 'findChapterIndex'> {
-    readonly book: SourceBook;
+    readonly content: SourceContent;
     readonly presentation: Presentation;
     readonly resourceDirectory: string;
     readonly writer: BatchWriter;
@@ -49,19 +49,19 @@ function readViewport(chapter: Document): Segment['viewport'] {
 
 /** Returns a function that converts one chapter and stores the sheets, images and fonts it uses. */
 export function createChapterConverter({
-    book,
+    content,
     presentation,
     resourceDirectory,
     writer,
     findChapterIndex,
 }: ChapterConverterOptions): (source: SourceChapter) => Promise<ConvertedChapter> {
     const isFixedLayout = presentation.layout === 'fixed';
-    const storeResource = createResourceStore(book, resourceDirectory, writer);
+    const storeResource = createResourceStore(content, resourceDirectory, writer);
     const createCssContext = (basePath: string): CssContext => ({
         isFixedLayout,
         resolveUrl: async (reference) => (await storeResource(reference, basePath))?.url ?? null,
     });
-    const storeStylesheets = createStylesheetStore(book, writer, createCssContext);
+    const storeStylesheets = createStylesheetStore(content, writer, createCssContext);
 
     return async (source) => {
         const chapter = parseHtml(await source.loadHtml());
@@ -87,12 +87,12 @@ export function createChapterConverter({
             isFixedLayout,
         );
 
-        const { tokens, ...content } = tokenizeBody(body, styledElements);
+        const { tokens, ...tokenizedBody } = tokenizeBody(body, styledElements);
         const breaks = isFixedLayout ? [] : findSegmentBreaks(tokens, MAX_SEGMENT_LENGTH);
         const segments = serializeSegments(tokens, breaks).map((segment) => ({
             ...segment,
             ...properties,
         }));
-        return { ...content, segments };
+        return { ...tokenizedBody, segments };
     };
 }

@@ -1,13 +1,15 @@
 import type { InputFile, JobOfKind } from '@webview/protocol/converterCommands';
 import type { ConversionResult } from '@webview/protocol/converterEvents';
 import type { Presentation } from '@/domain/content';
+import { AppError } from '@/domain/errors';
 import { isImageFormat, isPageFormat } from '@/domain/formats';
 import { createPathLookup } from '../paths';
-import type { SourceBook } from '../sourceBook';
+import type { SourceBook, SourceContent } from '../sourceBook';
 import { cleanLabel } from '../text/cleanText';
 import { splitIntoChunks } from '../text/splitIntoChunks';
-import { createBatchWriter } from './batchWriter';
+import { startBatchWriter } from './batchWriter';
 import { createChapterConverter, type ConvertedChapter } from './chapterConverter';
+import { createMemoryPressureReporter } from './memoryPressure';
 import { withOpenBook } from './openBooks';
 import {
     buildTocFromHeadings,
@@ -21,7 +23,7 @@ const RIGHT_TO_LEFT_LANGUAGE_PATTERN = /^(ar|he|iw|fa|ur|yi|ps)\b/i;
 /** The length in a message of a row's keys and numbers, or of one anchor. */
 const ROW_OVERHEAD = 100;
 
-function getPresentation({ presentation, metadata }: SourceBook): Presentation {
+function getPresentation({ metadata }: SourceBook, { presentation }: SourceContent): Presentation {
     const isRightToLeft = RIGHT_TO_LEFT_LANGUAGE_PATTERN.test(metadata.language ?? '');
     return {
         layout: presentation?.layout ?? 'reflowable',
@@ -34,28 +36,31 @@ async function storeBook(
     book: SourceBook,
     { format, resourceDirectory }: JobOfKind<'convert'>,
 ): Promise<ConversionResult> {
-    const presentation = getPresentation(book);
-    const writer = createBatchWriter({ chapterCount: book.chapters.length, presentation });
-    const findChapterIndex = createPathLookup(
-        book.chapters.map(({ path }, index) => [path, index]),
-    );
+    const content = await book.loadContent();
+    const { chapters } = content;
+    if (chapters.length === 0) throw new AppError('fileDamaged', 'the book has no chapters');
+
+    const presentation = getPresentation(book, content);
+    const writer = await startBatchWriter({ chapterCount: chapters.length, presentation });
+    const findChapterIndex = createPathLookup(chapters.map(({ path }, index) => [path, index]));
     const convertChapter = createChapterConverter({
-        book,
+        content,
         presentation,
         resourceDirectory,
         writer,
         findChapterIndex,
     });
-    const tocTargets = flattenToc(book.toc, findChapterIndex);
+    const tocTargets = flattenToc((await content.loadToc?.()) ?? [], findChapterIndex);
     // Reversed, so that the first entry of each chapter is the one that remains.
     const tocLabels = new Map(
         tocTargets.map(({ chapterIndex, label }) => [chapterIndex, label] as const).reverse(),
     );
     const outlines: ChapterOutline[] = [];
+    const reportMemoryPressure = createMemoryPressureReporter();
     let chunkNo = 0;
     let searchable = false;
 
-    for (const [chapterIndex, source] of book.chapters.entries()) {
+    for (const [chapterIndex, source] of chapters.entries()) {
         const { text, segments, anchors, headings } = isImageFormat(format)
             ? IMAGE_PAGE
             : await convertChapter(source);
@@ -84,6 +89,7 @@ async function storeBook(
         await writer.endChapter();
         outlines.push({ label, textLength: text.length, anchors, headings });
         searchable ||= /[\p{L}\p{N}]/u.test(text);
+        reportMemoryPressure(text.length);
     }
 
     const usesHeadings = tocTargets.length === 0 && !isPageFormat(format);

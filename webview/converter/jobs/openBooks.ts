@@ -1,5 +1,4 @@
 import type { InputFile } from '@webview/protocol/converterCommands';
-import { AppError } from '@/domain/errors';
 import type { BookFormat } from '@/domain/formats';
 import type { Archive } from '../archives/archive';
 import { openArchive } from '../archives/openArchive';
@@ -40,10 +39,7 @@ export async function openBook(source: OpenFile, format: BookFormat): Promise<Op
     const moduleName = format === 'cbz' || format === 'cbr' ? 'comic' : format;
     const formatModule = await loadModule<{ openBook: OpenBook }>(moduleName);
     const context = { file, password: file.password, openArchive: getArchive, decodeText };
-    const book = await formatModule.openBook(context);
-    if (book.chapters.length > 0) return { source, format, book };
-    await book.close?.();
-    throw new AppError('fileDamaged', `${file.name} has no chapters`);
+    return { source, format, book: await formatModule.openBook(context) };
 }
 
 async function closeBook({ book, source }: OpenedBook): Promise<void> {
@@ -57,34 +53,23 @@ export async function keepBookOpen(openedBook: OpenedBook): Promise<void> {
     for (const evictedBook of keptBooks.splice(MAX_KEPT_BOOK_COUNT)) await closeBook(evictedBook);
 }
 
-function takeKeptBook(isMatch: (keptBook: OpenedBook) => boolean): OpenedBook | undefined {
-    const index = keptBooks.findIndex(isMatch);
-    return index < 0 ? undefined : keptBooks.splice(index, 1)[0];
-}
-
-function hasSameBytes({ bytes: first }: StoredFile, { bytes: second }: StoredFile): boolean {
-    if (!first || first.length !== second?.length) return false;
-    for (let index = 0; index < first.length; index++)
-        if (first[index] !== second[index]) return false;
-    return true;
+function isSameFile(file: StoredFile, input: InputFile): boolean {
+    if (file.size !== input.size || file.password !== input.password) return false;
+    if (file.path === input.path) return true;
+    // An import moves the file between inspecting and converting it. A large file is read by path.
+    return (
+        file.bytes !== null && file.contentId !== undefined && file.contentId === input.contentId
+    );
 }
 
 async function acquireBook(input: InputFile, format: BookFormat): Promise<OpenedBook> {
-    const isSameRequest = ({ source: { file }, format: keptFormat }: OpenedBook): boolean =>
-        keptFormat === format && file.size === input.size && file.password === input.password;
-    const bookAtPath = takeKeptBook(
-        (kept) => isSameRequest(kept) && kept.source.file.path === input.path,
+    const index = keptBooks.findIndex(
+        (keptBook) => keptBook.format === format && isSameFile(keptBook.source.file, input),
     );
-    if (bookAtPath) return bookAtPath;
+    const [keptBook] = index < 0 ? [] : keptBooks.splice(index, 1);
+    if (keptBook) return keptBook;
 
-    // An import moves the file between inspecting and converting it.
-    const file = await openStoredFile(input);
-    const movedBook = takeKeptBook(
-        (kept) => isSameRequest(kept) && hasSameBytes(kept.source.file, file),
-    );
-    if (movedBook) return { ...movedBook, source: { ...movedBook.source, file } };
-
-    const source = createOpenFile(file);
+    const source = createOpenFile(await openStoredFile(input));
     return openBook(source, format).catch(async (error: unknown) => {
         await source.close();
         throw error;

@@ -2,7 +2,7 @@ import type { Bytes } from '../files/loadBytes';
 import { encodeBase64, toBytes } from '../files/writeFile';
 import { getSvgReference } from '../html/rewriteImages';
 import { resolveReference } from '../paths';
-import type { SourceBook, SourceData } from '../sourceBook';
+import type { SourceContent, SourceData } from '../sourceBook';
 
 const FILE_TYPES = [
     { extension: 'jpg', mediaType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
@@ -42,10 +42,10 @@ function toDataUrl({ bytes, mediaType }: Media): string {
 
 /** Loads an image or font. An SVG gets its pictures embedded, since an <img> loads none for it. */
 export async function loadMedia(
-    book: Pick<SourceBook, 'loadResource'>,
+    content: Pick<SourceContent, 'loadResource'>,
     path: string,
 ): Promise<Media | null> {
-    const media = await identifyMedia(await book.loadResource?.(path));
+    const media = await identifyMedia(await content.loadResource?.(path));
     if (media?.extension !== 'svg') return media;
 
     const source = new TextDecoder().decode(media.bytes);
@@ -53,7 +53,7 @@ export async function loadMedia(
     const svg = new DOMParser().parseFromString(source, 'image/svg+xml');
     for (const image of svg.querySelectorAll('image')) {
         const target = resolveReference(getSvgReference(image), path);
-        const picture = target && (await identifyMedia(await book.loadResource?.(target.path)));
+        const picture = target && (await identifyMedia(await content.loadResource?.(target.path)));
         if (picture) image.setAttribute('href', toDataUrl(picture));
     }
     return {

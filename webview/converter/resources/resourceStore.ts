@@ -2,7 +2,7 @@ import { RESOURCE_URL_PREFIX } from '@/domain/content';
 import { splitIntoWrites } from '../files/writeFile';
 import type { BatchWriter } from '../jobs/batchWriter';
 import { resolveReference } from '../paths';
-import type { SourceBook } from '../sourceBook';
+import type { SourceContent } from '../sourceBook';
 import { identifyMedia, loadImage, loadMedia, type Media } from './media';
 
 export interface StoredImage {
@@ -28,7 +28,7 @@ async function measureMedia(media: Media): Promise<Omit<StoredImage, 'url'> | nu
 }
 
 export function createResourceStore(
-    book: SourceBook,
+    content: SourceContent,
     directory: string,
     writer: BatchWriter,
 ): StoreResource {
@@ -50,7 +50,7 @@ export function createResourceStore(
         if (/^\s*data:/i.test(reference)) return storeMedia(loadDataUrl(reference));
         const path = resolveReference(reference, basePath)?.path;
         if (path === undefined || reference.trim() === '') return null;
-        const resource = storedResources.get(path) ?? storeMedia(loadMedia(book, path));
+        const resource = storedResources.get(path) ?? storeMedia(loadMedia(content, path));
         storedResources.set(path, resource);
         return resource;
     };

@@ -7,20 +7,20 @@ import { memoize } from '../reflowable/memoize';
 import { listTopicPaths, parseSitemap } from './sitemap';
 import { parseSystemFile } from './systemFile';
 import { normalizeReference, toRootPath } from './topicPaths';
-import type { OpenBook, SourceArchive } from '../../sourceBook';
+import type { OpenBook, SourceArchive, SourceContent } from '../../sourceBook';
 
 const TOPIC_PATH = /\.x?html?$/;
 const INTERNAL_PATH = /^[#$:]/;
 
-type Contents = Map<string, Uint8Array<ArrayBuffer>>;
+type EntryBytes = Map<string, Uint8Array<ArrayBuffer>>;
 
 /** Reads every entry in one pass, since the container is compressed as one stream. */
-async function readContents(archive: SourceArchive, entryPaths: string[]): Promise<Contents> {
-    const contents: Contents = new Map();
+async function readEntries(archive: SourceArchive, entryPaths: string[]): Promise<EntryBytes> {
+    const entryBytes: EntryBytes = new Map();
     for await (const { path, bytes } of archive.readEntries(entryPaths)) {
-        contents.set(toRootPath(path), bytes);
+        entryBytes.set(toRootPath(path), bytes);
     }
-    return contents;
+    return entryBytes;
 }
 
 function parseTopic(html: string): Document {
@@ -80,25 +80,28 @@ export const openBook: OpenBook = async ({ file, openArchive, decodeText }) => {
         ...topicPaths,
     ]);
 
-    const loadContents = memoize(() =>
-        readContents(
+    const loadEntries = memoize(() =>
+        readEntries(
             archive,
             entries.map(({ path }) => path),
         ),
     );
-    return {
-        metadata: { title: (await decodeText(system.title, encoding)).trim() || undefined },
-        toc,
+    const content: SourceContent = {
+        loadToc: async () => toc,
         chapters: Array.from(chapterPaths, (path) => ({
             path,
             async loadHtml() {
-                const bytes = (await loadContents()).get(path) ?? new Uint8Array();
+                const bytes = (await loadEntries()).get(path) ?? new Uint8Array();
                 return parseTopic(await decodeText(bytes, findDeclaredEncoding(bytes) ?? encoding));
             },
         })),
         async loadResource(path) {
-            const bytes = (await loadContents()).get(toRootPath(path));
+            const bytes = (await loadEntries()).get(toRootPath(path));
             return bytes ? new Blob([bytes]) : null;
         },
+    };
+    return {
+        metadata: { title: (await decodeText(system.title, encoding)).trim() || undefined },
+        loadContent: async () => content,
     };
 };

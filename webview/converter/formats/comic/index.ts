@@ -24,9 +24,11 @@ export const openBook: OpenBook = async ({ openArchive, decodeText }) => {
 
     return {
         metadata: { ...info.metadata, pageCount: pagePaths.length },
-        presentation: { direction: info.isRightToLeft ? 'rtl' : 'ltr' },
-        chapters: createPageChapters(pagePaths.length),
-        toc: buildDirectoryToc(pagePaths),
+        loadContent: async () => ({
+            presentation: { direction: info.isRightToLeft ? 'rtl' : 'ltr' },
+            chapters: createPageChapters(pagePaths.length),
+            loadToc: async () => buildDirectoryToc(pagePaths),
+        }),
         async loadCover() {
             const path = pagePaths[info.coverPageIndex] ?? pagePaths[0]!;
             return createImage(path, await archive.readEntry(path));

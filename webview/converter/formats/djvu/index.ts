@@ -19,8 +19,10 @@ export const openBook: OpenBook = async ({ file }) => {
     return {
         // The pages of a book with damaged annotations or a damaged outline are still readable.
         metadata: { ...(await djvu.readMetadata().catch(() => ({}))), pageCount: djvu.pageCount },
-        toc: await djvu.readOutline().catch(() => []),
-        chapters: createPageChapters(djvu.pageCount),
+        loadContent: async () => ({
+            chapters: createPageChapters(djvu.pageCount),
+            loadToc: () => djvu.readOutline().catch(() => []),
+        }),
         loadCover: async () => encodePage(await djvu.renderPage(0)),
         async *renderPages(pageIndexes) {
             for (const pageIndex of pageIndexes) {

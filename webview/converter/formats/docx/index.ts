@@ -2,12 +2,12 @@ import JSZip from 'jszip';
 import mammoth from 'mammoth';
 import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { openOfficePackage } from '../reflowable/officePackage';
+import { splitDocument } from '../reflowable/splitDocument';
 import { rewriteUnreadMarkup } from './unreadMarkup';
 import type { Bytes } from '../../files/loadBytes';
-import type { OpenBook } from '../../sourceBook';
+import type { OpenBook, SourceContent, SourceFile } from '../../sourceBook';
 
 const STYLE_MAP = [
     "p[style-name='Title'] => h1:fresh",
@@ -46,10 +46,7 @@ function markFootnotes(document: Document): Document {
     return document;
 }
 
-export const openBook: OpenBook = async (context) => {
-    assertSizeLimit(context.file.name, context.file.size, MAX_ILLUSTRATED_FILE_SIZE);
-    const { metadata } = await openOfficePackage(context);
-
+async function convertDocument(file: SourceFile): Promise<SourceContent> {
     const imageLoaders = new Map<string, () => Promise<Blob>>();
     const convertImage = mammoth.images.imgElement(async (image) => {
         const src = `image-${imageLoaders.size}`;
@@ -59,18 +56,23 @@ export const openBook: OpenBook = async (context) => {
         );
         return { src };
     });
-    const arrayBuffer = await rewriteTextParts(
-        await context.file.readAll(MAX_ILLUSTRATED_FILE_SIZE),
-    );
+    const arrayBuffer = await rewriteTextParts(await file.readAll(MAX_ILLUSTRATED_FILE_SIZE));
     const { value: html } = await mammoth.convertToHtml(
         { arrayBuffer },
         { styleMap: STYLE_MAP, includeEmbeddedStyleMap: false, convertImage },
     );
-    return createDocumentBook(metadata, markFootnotes(parseHtml(html)), {
+    return {
+        chapters: splitDocument(markFootnotes(parseHtml(html))),
         // An image that is linked, not embedded, cannot be read.
         loadResource: async (path) =>
             imageLoaders
                 .get(path)?.()
                 .catch(() => null) ?? null,
-    });
+    };
+}
+
+export const openBook: OpenBook = async (context) => {
+    assertSizeLimit(context.file.name, context.file.size, MAX_ILLUSTRATED_FILE_SIZE);
+    const { metadata } = await openOfficePackage(context);
+    return { metadata, loadContent: () => convertDocument(context.file) };
 };

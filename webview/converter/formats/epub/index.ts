@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { Bytes } from '../../files/loadBytes';
 import { getFileName } from '../../paths';
 import { loadMedia } from '../../resources/media';
@@ -35,6 +36,7 @@ export const openBook: OpenBook = async (context) => {
     const container = await openContainer(context);
     const packageDocument = await readPackageDocument(container);
     const { spine, getMeta } = packageDocument;
+    if (spine.length === 0) throw new AppError('fileDamaged', 'the EPUB has no chapters');
     const deobfuscate = await readEncryption(container, packageDocument);
 
     const metadata = readMetadata(packageDocument);
@@ -50,10 +52,12 @@ export const openBook: OpenBook = async (context) => {
     const resolution = getMeta('rendition:viewport') || getMeta('original-resolution');
     return {
         metadata,
-        presentation: readPresentation(packageDocument, metadata.language),
-        chapters: spine.map((item) => createChapter(container, item, resolution)),
-        toc: await readToc(container, packageDocument),
-        loadResource,
+        loadContent: async () => ({
+            presentation: readPresentation(packageDocument, metadata.language),
+            chapters: spine.map((item) => createChapter(container, item, resolution)),
+            loadToc: () => readToc(container, packageDocument),
+            loadResource,
+        }),
         async loadCover() {
             const path = await findCoverPath(container, packageDocument);
             const cover = path === undefined ? null : await loadMedia({ loadResource }, path);

@@ -2,11 +2,12 @@ import { AppError } from '@/domain/errors';
 import { parseHtml } from '../../html/parseHtml';
 import { assertSizeLimit } from '../reflowable/assertSizeLimit';
 import { fromByteString, toByteString } from '../../text/byteString';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { findChildren, findDeclaredEncoding } from '../reflowable/markup';
+import { memoize } from '../reflowable/memoize';
+import { splitDocument } from '../reflowable/splitDocument';
 import { readMetadata } from './metadata';
-import { parseFictionBook } from './parseFictionBook';
+import { parseDescription, parseFictionBook } from './parseFictionBook';
 import { getImageId, renderBodies } from './renderBody';
 import type { FormatContext, OpenBook } from '../../sourceBook';
 
@@ -31,13 +32,30 @@ function decodeBinary(binary: Element | undefined): Blob | null {
     return new Blob([fromByteString(text)], { type: binary.getAttribute('content-type') ?? '' });
 }
 
+function findBinaries(root: Element): Map<string, Element> {
+    return new Map(findChildren(root, 'binary').map((binary) => [binary.id, binary]));
+}
+
 export const openBook: OpenBook = async (context) => {
     const bytes = await readXmlBytes(context);
-    const root = parseFictionBook(await context.decodeText(bytes, findDeclaredEncoding(bytes)));
-    const binaries = new Map(findChildren(root, 'binary').map((binary) => [binary.id, binary]));
-    const coverId = getImageId(root.querySelector('title-info > coverpage > image'));
-    return createDocumentBook(readMetadata(root), parseHtml(renderBodies(root)), {
-        loadCover: async () => decodeBinary(binaries.get(coverId)),
-        loadResource: async (path) => decodeBinary(binaries.get(path)),
-    });
+    const source = await context.decodeText(bytes, findDeclaredEncoding(bytes));
+    const getRoot = memoize(() => parseFictionBook(source));
+    const descriptionRoot = parseDescription(source) ?? getRoot();
+    return {
+        metadata: readMetadata(descriptionRoot),
+        async loadCover() {
+            const id = getImageId(descriptionRoot.querySelector('title-info > coverpage > image'));
+            if (!id) return null;
+            return decodeBinary(
+                findBinaries(descriptionRoot).get(id) ?? findBinaries(getRoot()).get(id),
+            );
+        },
+        async loadContent() {
+            const binaries = findBinaries(getRoot());
+            return {
+                chapters: splitDocument(parseHtml(renderBodies(getRoot()))),
+                loadResource: async (path) => decodeBinary(binaries.get(path)),
+            };
+        },
+    };
 };

@@ -7,6 +7,7 @@ const INVALID_XML_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
 const CDATA_OR_AMPERSAND =
     /<!\[CDATA\[([^]*?)\]\]>|&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-f]+);)(?:\w+;)?/gi;
 const COMMENT_OR_TAG = /<!--[^]*?-->|<(\/?)([\w:.-]+)(?:"[^"<]*"|[^<>"])*>/g;
+const BINARY_ELEMENT = /<binary\s[^<>]*?\bid=["']([^"'<>]+)[^<>]*>[^<]*<\/binary>/g;
 
 /** Corrects what FB2 editors commonly get wrong: HTML entities, a bare & or <, unbound prefixes. */
 function repairXml(source: string): string {
@@ -46,4 +47,24 @@ export function parseFictionBook(source: string): Element {
         );
     }
     return root;
+}
+
+/**
+ * Returns a `FictionBook` element with only the description and the pictures that it names, such as
+ * the cover. Returns null for an irregular or truncated file, which must be parsed whole.
+ */
+export function parseDescription(source: string): Element | null {
+    const endOffset = source.indexOf('</description>');
+    const isComplete = source.includes('<body') && source.lastIndexOf('</FictionBook>') > endOffset;
+    if (endOffset < 0 || !isComplete) return null;
+
+    const head = source.slice(0, endOffset);
+    const binaries = Array.from(source.matchAll(BINARY_ELEMENT)).flatMap(([binary, id = '']) =>
+        head.includes(id) ? binary : [],
+    );
+    try {
+        return parseFictionBook(`${head}</description><body/>${binaries.join('')}</FictionBook>`);
+    } catch {
+        return null;
+    }
 }

@@ -1,7 +1,7 @@
 import { parseHtml } from '../../html/parseHtml';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_TEXT_FILE_SIZE } from '../reflowable/limits';
 import { findDeclaredEncoding, getCollapsedText } from '../reflowable/markup';
+import { splitDocument } from '../reflowable/splitDocument';
 import type { OpenBook } from '../../sourceBook';
 import type { BookMetadata } from '@/domain/metadata';
 
@@ -27,5 +27,8 @@ function readMetadata(document: Document): BookMetadata {
 export const openBook: OpenBook = async ({ file, decodeText }) => {
     const bytes = await file.readAll(MAX_TEXT_FILE_SIZE);
     const document = parseHtml(await decodeText(bytes, findDeclaredEncoding(bytes)));
-    return createDocumentBook(readMetadata(document), document);
+    return {
+        metadata: readMetadata(document),
+        loadContent: async () => ({ chapters: splitDocument(document) }),
+    };
 };

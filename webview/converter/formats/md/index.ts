@@ -2,8 +2,8 @@ import GithubSlugger from 'github-slugger';
 import MarkdownIt from 'markdown-it';
 import footnotePlugin from 'markdown-it-footnote';
 import { parseHtml } from '../../html/parseHtml';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_TEXT_FILE_SIZE } from '../reflowable/limits';
+import { splitDocument } from '../reflowable/splitDocument';
 import { parseFrontMatter } from './frontMatter';
 import type { OpenBook } from '../../sourceBook';
 
@@ -24,5 +24,8 @@ function renderMarkdown(markdown: string): Document {
 export const openBook: OpenBook = async ({ file, decodeText }) => {
     const text = await decodeText(await file.readAll(MAX_TEXT_FILE_SIZE));
     const { metadata, body } = parseFrontMatter(text);
-    return createDocumentBook(metadata, renderMarkdown(body));
+    return {
+        metadata,
+        loadContent: async () => ({ chapters: splitDocument(renderMarkdown(body)) }),
+    };
 };

@@ -39,6 +39,7 @@ declare module 'foliate-js/mobi.js' {
         constructor(options: { unzlib(bytes: Uint8Array): Uint8Array });
         readonly headers: { readonly kf8: { readonly skel: number } | null };
         loadRecord(index: number): Promise<ArrayBuffer>;
+        loadText(index: number): Promise<Uint8Array>;
         open(file: RecordSource): Promise<MobiBook | Kf8Book>;
         decode(bytes: Uint8Array): string;
         loadResource(index: number): Promise<ArrayBuffer | Uint8Array<ArrayBuffer>>;

@@ -3,7 +3,7 @@ import { toByteString } from '../../text/byteString';
 import { memoize } from '../reflowable/memoize';
 import { MobiParser } from './mobiParser';
 import { convertToc, getSectionPath } from './sections';
-import type { SourceBook } from '../../sourceBook';
+import type { SourceContent } from '../../sourceBook';
 import type { Kf8Book, MOBI, MobiTocItem, RecordSource } from 'foliate-js/mobi.js';
 
 const RESOURCE_URI = /kindle:(flow|embed):(\w+)(?:\?mime=[\w/+.-]+)?/g;
@@ -52,11 +52,7 @@ async function insertLinkTargets(
 }
 
 /** KF8 is a set of HTML files, whose links and resources are `kindle:` URIs. */
-export function openKf8(
-    mobi: MOBI,
-    book: Kf8Book,
-    records: RecordSource,
-): Omit<SourceBook, 'metadata'> {
+export function openKf8(mobi: MOBI, book: Kf8Book, records: RecordSource): SourceContent {
     // The library parses sections as XHTML, and many are not well-formed.
     book.parser = { parseFromString: (source) => parseHtml(replaceResourceUris(String(source))) };
 
@@ -98,7 +94,7 @@ export function openKf8(
 
     return {
         presentation: book.dir === 'rtl' ? { direction: 'rtl' } : undefined,
-        toc: convertToc(book.toc, convertHref),
+        loadToc: async () => convertToc(book.toc, convertHref),
         chapters: book.sections.map((_section, index) => ({
             path: getSectionPath(index),
             loadHtml: () => loadSection(index),

@@ -1,5 +1,5 @@
 import { convertToc, getSectionPath } from './sections';
-import type { SourceBook } from '../../sourceBook';
+import type { SourceContent } from '../../sourceBook';
 import type { MOBI, MobiBook } from 'foliate-js/mobi.js';
 
 /** In bytes. Only a section this small is checked for having no content. */
@@ -33,7 +33,7 @@ export function rewriteImageRecords(document: Document): void {
 }
 
 /** MOBI 6 is one HTML text, whose links are byte offsets and whose images are record numbers. */
-export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<SourceBook, 'metadata'>> {
+export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<SourceContent> {
     const sectionIndexes = await listContentSections(book);
 
     function convertHref(href: string): string {
@@ -54,7 +54,7 @@ export async function openMobi6(mobi: MOBI, book: MobiBook): Promise<Omit<Source
     }
 
     return {
-        toc: convertToc(book.toc, convertHref),
+        loadToc: async () => convertToc(book.toc, convertHref),
         chapters: sectionIndexes.map((index) => ({
             path: getSectionPath(index),
             loadHtml: () => loadSection(index),

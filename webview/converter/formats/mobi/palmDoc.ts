@@ -3,8 +3,8 @@ import type { BookMetadata } from '@/domain/metadata';
 import { concatenateBytes, type Bytes } from '../../files/loadBytes';
 import { parseHtml } from '../../html/parseHtml';
 import type { FormatContext, SourceBook } from '../../sourceBook';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { getCollapsedText } from '../reflowable/markup';
+import { splitDocument } from '../reflowable/splitDocument';
 import { createTextChapters } from '../txt/textChapters';
 import { decompressPalmDoc } from './decompressPalmDoc';
 import { rewriteImageRecords } from './mobi6';
@@ -28,9 +28,13 @@ function openHtml(html: string, name: string, imageRecords: readonly Bytes[]): S
     };
     document.querySelector('dc-metadata')?.remove();
     rewriteImageRecords(document);
-    return createDocumentBook(metadata, document, {
-        loadResource: async (path) => imageRecords[Number(path) - 1] ?? null,
-    });
+    return {
+        metadata,
+        loadContent: async () => ({
+            chapters: splitDocument(document),
+            loadResource: async (path) => imageRecords[Number(path) - 1] ?? null,
+        }),
+    };
 }
 
 export async function openPalmDoc(
@@ -50,5 +54,8 @@ export async function openPalmDoc(
     const title = await decodeText(name);
     return /^\s*<html/i.test(text)
         ? openHtml(text, title, records.slice(textRecords.length))
-        : { metadata: { title }, toc: [], chapters: createTextChapters(text) };
+        : {
+              metadata: { title },
+              loadContent: async () => ({ chapters: createTextChapters(text) }),
+          };
 }

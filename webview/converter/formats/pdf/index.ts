@@ -35,20 +35,19 @@ function createPageDocument(blocks: readonly TextBlock[]): Document {
 
 export const openBook: OpenBook = async ({ file, password }) => {
     const session = await openPdfSession(file, password);
-    const { info, pageCount, toc } = await session.runTask(async (pdf) => ({
+    const { info, pageCount } = await session.runTask(async (pdf) => ({
         info: (await pdf.getMetadata()).info,
         pageCount: pdf.numPages,
-        toc: await readPdfOutline(pdf),
     }));
     const removeRunningLines = createRunningLineFilter();
+    const chapters = createPageChapters(pageCount, async (pageIndex) => {
+        const runs = await session.runTask((pdf) => readPageRuns(pdf, pageIndex));
+        return createPageDocument(buildTextBlocks(removeRunningLines(buildTextLines(runs))));
+    });
 
     return {
         metadata: { ...convertPdfInfo(info), pageCount },
-        chapters: createPageChapters(pageCount, async (pageIndex) => {
-            const runs = await session.runTask((pdf) => readPageRuns(pdf, pageIndex));
-            return createPageDocument(buildTextBlocks(removeRunningLines(buildTextLines(runs))));
-        }),
-        toc,
+        loadContent: async () => ({ chapters, loadToc: () => session.runTask(readPdfOutline) }),
         loadCover: () => session.runTask(renderPdfCover),
         close: session.close,
     };

@@ -20,5 +20,5 @@ export const openBook: OpenBook = async (context) => {
         path: `slide-${index}.html`,
         loadHtml: () => renderSlide(officePackage, slidePath, index + 1),
     }));
-    return { metadata, chapters, toc: [], loadResource };
+    return { metadata, loadContent: async () => ({ chapters, loadResource }) };
 };

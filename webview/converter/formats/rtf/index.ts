@@ -1,8 +1,8 @@
 import { parseHtml } from '../../html/parseHtml';
 import { fromByteString, toByteString } from '../../text/byteString';
-import { createDocumentBook } from '../reflowable/createDocumentBook';
 import { MAX_ILLUSTRATED_FILE_SIZE } from '../reflowable/limits';
 import { getCollapsedText } from '../reflowable/markup';
+import { splitDocument } from '../reflowable/splitDocument';
 import { readHeader } from './header';
 import { findControlWord, findGroup, joinText, parseGroups } from './parseGroups';
 import { renderRtf } from './renderRtf';
@@ -35,9 +35,11 @@ export const openBook: OpenBook = async ({ file }) => {
         return getCollapsedText(parseHtml(renderRtf(group, header)).body);
     }
 
-    return createDocumentBook(
-        { title: readProperty('title'), author: readProperty('author') },
-        parseHtml(renderRtf(root, header, pictures)),
-        { loadResource: async (path) => decodePicture(pictures.get(path)) },
-    );
+    return {
+        metadata: { title: readProperty('title'), author: readProperty('author') },
+        loadContent: async () => ({
+            chapters: splitDocument(parseHtml(renderRtf(root, header, pictures))),
+            loadResource: async (path) => decodePicture(pictures.get(path)),
+        }),
+    };
 };

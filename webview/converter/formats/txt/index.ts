@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { MAX_TEXT_FILE_SIZE } from '../reflowable/limits';
 import { createTextChapters } from './textChapters';
-import type { OpenBook } from '../../sourceBook';
+import type { FormatContext, OpenBook } from '../../sourceBook';
 
 /** Control characters other than white space, such as the end-of-file mark of DOS editors. */
 const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f\ufeff]/g;
@@ -19,12 +19,13 @@ function assertDecoded(text: string): void {
         );
 }
 
-export const openBook: OpenBook = async ({ file, decodeText }) => {
+async function readText({ file, decodeText }: FormatContext): Promise<string> {
     const text = await decodeText(await file.readAll(MAX_TEXT_FILE_SIZE));
     assertDecoded(text);
-    return {
-        metadata: {},
-        toc: [],
-        chapters: createTextChapters(text.replace(CONTROL_CHARACTERS, '')),
-    };
+    return text.replace(CONTROL_CHARACTERS, '');
+}
+
+export const openBook: OpenBook = async (context) => {
+    const text = await readText(context);
+    return { metadata: {}, loadContent: async () => ({ chapters: createTextChapters(text) }) };
 };

@@ -36,5 +36,5 @@ export const openBook: OpenBook = async (context) => {
         chapters.push(...(await createSheetChapters(officePackage, { path, label }, loadWorkbook)));
     }
     if (chapters.length === 0) throw new AppError('fileDamaged', `${mainPath} lists no sheet`);
-    return { metadata, chapters, toc: [] };
+    return { metadata, loadContent: async () => ({ chapters }) };
 };
