@@ -1,4 +1,4 @@
-const MAX_HEADING_LENGTH = 100;
+export const MAX_HEADING_LENGTH = 100;
 /** This many headings in a row are a table of contents. "Book, Part, Chapter" makes only three. */
 const MIN_CONTENTS_RUN_LENGTH = 4;
 

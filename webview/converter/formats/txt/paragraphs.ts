@@ -2,13 +2,16 @@ const WIDE_CHARACTERS = /[\u2e80-\ud7af\uff00-\uff60]/g;
 const UNSPACED_SCRIPT = /[\u2e80-\u9fff\uff00-\uffef]/;
 const SENTENCE_END = /[.!?…:;"”’»)。！？」』：]$/;
 const LIST_ITEM_OR_DIALOGUE = /^(?:[-*+•·—–]\s|\(?(?:\d{1,3}|[a-z])[.)]\s|[「『])/;
+const LINE_BREAK = /\r*\n|[\r\f\u0085\u2028\u2029]/g;
 const SAMPLE_LINE_COUNT = 5000;
 const MIN_WRAP_WIDTH = 50;
 const MAX_WRAP_WIDTH = 135;
 const MAX_VERSE_WIDTH = 72;
 
+/** A range of the text. Strings for all paragraphs would take several times the file's size. */
 export interface Paragraph {
-    readonly text: string;
+    readonly startOffset: number;
+    readonly endOffset: number;
     /** Paragraphs with no blank line between them have the same `blockIndex`. */
     readonly blockIndex: number;
 }
@@ -22,10 +25,31 @@ function measureIndent(line: string): number {
     return line.length - line.trimStart().length;
 }
 
+/** Calls `visit` with each line, less its trailing white space, without holding them all. */
+function forEachLine(text: string, visit: (line: string, startOffset: number) => void): void {
+    let startOffset = 0;
+    for (const { index, 0: lineBreak } of text.matchAll(LINE_BREAK)) {
+        visit(text.slice(startOffset, index).trimEnd(), startOffset);
+        startOffset = index + lineBreak.length;
+    }
+    visit(text.slice(startOffset).trimEnd(), startOffset);
+}
+
+/** Returns lines that are not blank, from all over `text`. */
+function sampleLines(text: string): string[] {
+    let lineCount = 0;
+    forEachLine(text, () => lineCount++);
+    const step = Math.ceil(lineCount / SAMPLE_LINE_COUNT) | 1;
+    const sample: string[] = [];
+    let lineIndex = 0;
+    forEachLine(text, (line) => {
+        if (lineIndex++ % step === 0 && line !== '') sample.push(line);
+    });
+    return sample;
+}
+
 /** Returns the column at which the text was hard-wrapped, or null if it was not. */
-function detectWrapWidth(lines: readonly string[]): number | null {
-    const step = Math.ceil(lines.length / SAMPLE_LINE_COUNT) | 1;
-    const sample = lines.filter((line, index) => index % step === 0 && line !== '');
+function detectWrapWidth(sample: readonly string[]): number | null {
     const widths = sample
         .map(measureWidth)
         .filter((width) => width >= MIN_WRAP_WIDTH)
@@ -70,14 +94,13 @@ function getJoinSeparator(previousLine: string, text: string): string {
 
 /** Splits `text` into paragraphs. Hard-wrapped lines are joined; any other line is a paragraph. */
 export function parseParagraphs(text: string): Paragraph[] {
-    const lines = text.split(/\r*\n|[\r\f\u0085\u2028\u2029]/).map((line) => line.trimEnd());
-    const wrapWidth = detectWrapWidth(lines);
-    const paragraphs: { text: string; blockIndex: number }[] = [];
+    const wrapWidth = detectWrapWidth(sampleLines(text));
+    const paragraphs: { startOffset: number; endOffset: number; blockIndex: number }[] = [];
     let blockIndex = 0;
     let previousLine = '';
-    for (const line of lines) {
+    forEachLine(text, (line, startOffset) => {
         const paragraph = paragraphs.at(-1);
-        const lineText = line.trimStart();
+        const endOffset = startOffset + line.length;
         if (line === '') {
             blockIndex += 1;
         } else if (
@@ -86,13 +109,25 @@ export function parseParagraphs(text: string): Paragraph[] {
             wrapWidth &&
             isContinuation(previousLine, line, wrapWidth)
         ) {
-            paragraph.text += getJoinSeparator(previousLine, lineText) + lineText;
+            paragraph.endOffset = endOffset;
         } else {
-            paragraphs.push({ text: lineText, blockIndex });
+            paragraphs.push({ startOffset, endOffset, blockIndex });
         }
         previousLine = line;
-    }
+    });
     return paragraphs;
+}
+
+/** Returns a paragraph of `text` as one line. */
+export function readParagraph(text: string, { startOffset, endOffset }: Paragraph): string {
+    let paragraphText = '';
+    let previousLine = '';
+    for (const sourceLine of text.slice(startOffset, endOffset).split(LINE_BREAK)) {
+        const line = sourceLine.trim();
+        paragraphText += previousLine ? getJoinSeparator(previousLine, line) + line : line;
+        previousLine = line;
+    }
+    return paragraphText;
 }
 
 /** Whether the lines of one block are short enough to be a stanza, an address or a list. */
