@@ -54,7 +54,7 @@ function DialogPanel({
             <Animated.View
                 style={[
                     styles.card,
-                    { backgroundColor: colors.surface, borderColor: colors.border },
+                    { backgroundColor: colors.surface, borderColor: colors.track },
                     animatedStyle,
                 ]}
             >

@@ -9,8 +9,8 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 560;
-/** An undimmed sheet changes the screen behind it, so it leaves the rest of the height in view. */
-const MAX_UNDIMMED_HEIGHT_FRACTION = 0.7;
+/** An undimmed sheet changes the screen behind it, so it leaves this much of that screen in view. */
+const UNDIMMED_TOP_MARGIN = 136;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
@@ -55,10 +55,7 @@ function SheetPanel({
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const isShortWindow = useIsShortWindow();
-    const maxHeight =
-        isDimmed || isShortWindow
-            ? height - insets.top - spacing.l
-            : height * MAX_UNDIMMED_HEIGHT_FRACTION;
+    const topMargin = isDimmed || isShortWindow ? spacing.l : UNDIMMED_TOP_MARGIN;
     const sheetRef = useRef<BottomSheet>(null);
 
     useEffect(() => {
@@ -74,7 +71,7 @@ function SheetPanel({
             accessibilityLabel={null}
             enablePanDownToClose
             enableContentPanningGesture={isContentDraggable}
-            maxDynamicContentSize={maxHeight}
+            maxDynamicContentSize={height - insets.top - topMargin}
             animationConfigs={ANIMATION_CONFIG}
             onClose={() => isOpen && onClose()}
             containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}

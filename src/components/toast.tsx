@@ -8,10 +8,10 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { create } from 'zustand';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { describeError } from '@/i18n/i18n';
-import { FLOATING_SHADOW, useAppTheme, type Theme } from '@/theme/theme';
+import { useAppTheme, type Theme } from '@/theme/theme';
 import { Box } from './Box';
 import { Button } from './Button';
-import { Card } from './Card';
+import { FloatingCard } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -46,7 +46,7 @@ function ToastCard({
     props: { tone = 'success', subject, action },
 }: ToastConfigParams<ToastOptions>) {
     return (
-        <Card
+        <FloatingCard
             aria-hidden={!isVisible}
             pointerEvents={isVisible ? 'auto' : 'none'}
             flexDirection="row"
@@ -57,15 +57,12 @@ function ToastCard({
             minHeight={60}
             paddingHorizontal="ms"
             paddingVertical="s"
-            borderRadius="xl"
-            borderColor="track"
-            style={{ boxShadow: FLOATING_SHADOW }}
         >
             <Box
                 width={36}
                 height={36}
                 borderRadius="full"
-                backgroundColor="inset"
+                backgroundColor="background"
                 alignItems="center"
                 justifyContent="center"
             >
@@ -89,7 +86,7 @@ function ToastCard({
                     }}
                 />
             )}
-        </Card>
+        </FloatingCard>
     );
 }
 

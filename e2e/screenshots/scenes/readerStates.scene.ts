@@ -77,10 +77,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
                 name: 'Harbour ledger.pdf',
                 bytes: buildPdf({ pages: PDF_PAGES }),
             });
-            // A page's links appear once it is drawn.
-            await getButton(page, PDF_LINK_URL).waitFor();
+
             await pressBarButton(page, 'Appearance');
-            await captureScreen(page, 'reader-pdf-appearance', { colorScheme });
+            await captureScreen(page, 'reader-pdf-appearance', {
+                colorScheme,
+                // A resize draws the page again, and its links appear once it is drawn.
+                prepare: () => page.getByLabel(PDF_LINK_URL).waitFor(),
+            });
             await closeOverlay(page);
             await pressBarButton(page, 'Back');
 

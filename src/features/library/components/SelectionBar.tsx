@@ -2,14 +2,14 @@ import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
+import { FloatingCard } from '@/components/Card';
 import { LabelledIconButton } from '@/components/LabelledIconButton';
 import { showErrorToast } from '@/components/toast';
 import { listBookIds } from '@/database/bookListing';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { FLOATING_SHADOW, useAppTheme } from '@/theme/theme';
+import { useAppTheme } from '@/theme/theme';
 import { setFavorite } from '../editBooks';
 import type { BookDialogRequest } from '../hooks/useBookDialogs';
 import { listGroupActions } from './groupActions';
@@ -50,16 +50,13 @@ export function SelectionBar({ bookIds, onOpenDialog }: SelectionBarProps) {
     ];
 
     return (
-        <Card
+        <FloatingCard
             role="toolbar"
             position="absolute"
             left={paddingHorizontal}
             right={paddingHorizontal}
             bottom={paddingBottom - spacing.ms}
             flexDirection="row"
-            borderRadius="xl"
-            borderColor="track"
-            style={{ boxShadow: FLOATING_SHADOW }}
         >
             {actions.map((action) => (
                 <LabelledIconButton
@@ -69,6 +66,6 @@ export function SelectionBar({ bookIds, onOpenDialog }: SelectionBarProps) {
                     height={60}
                 />
             ))}
-        </Card>
+        </FloatingCard>
     );
 }

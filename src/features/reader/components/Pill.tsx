@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Box } from '@/components/Box';
-import { Card } from '@/components/Card';
+import { FloatingCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -27,16 +27,15 @@ export function Pill({ offset, children }: PillProps) {
             justifyContent="center"
             {...offset}
         >
-            <Card
+            <FloatingCard
                 flexDirection="row"
                 alignItems="center"
                 maxWidth="100%"
                 borderRadius="full"
-                borderColor="track"
                 style={{ boxShadow: '0 2px 8px rgba(12, 10, 9, 0.12)' }}
             >
                 {children}
-            </Card>
+            </FloatingCard>
         </Box>
     );
 }

@@ -76,6 +76,8 @@ function DrawerPanel({
                     paddingLeft: insets.left,
                     paddingTop: insets.top + spacing.m,
                     backgroundColor: colors.background,
+                    borderRightWidth: 1,
+                    borderColor: colors.track,
                 },
                 animatedStyle,
             ]}

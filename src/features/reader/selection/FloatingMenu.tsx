@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '@/components/Card';
-import { FLOATING_SHADOW } from '@/theme/theme';
+import { FloatingCard } from '@/components/Card';
 import type { ViewRect } from '../bookView';
 import { calculateMenuPosition } from './menuPlacement';
 
@@ -33,20 +32,15 @@ export function FloatingMenu({ rect, children }: FloatingMenuProps) {
     };
     const width = Math.min(MAX_MENU_WIDTH, bounds.width);
     return (
-        <Card
+        <FloatingCard
             role="toolbar"
             aria-label={t('selection.title')}
             onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             position="absolute"
             width={width}
-            borderRadius="xl"
-            borderColor="track"
-            style={{
-                ...calculateMenuPosition(rect, { width, height }, bounds),
-                boxShadow: FLOATING_SHADOW,
-            }}
+            style={calculateMenuPosition(rect, { width, height }, bounds)}
         >
             {children}
-        </Card>
+        </FloatingCard>
     );
 }

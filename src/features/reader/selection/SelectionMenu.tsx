@@ -107,7 +107,7 @@ export function SelectionMenu({
             )}
             <FloatingMenu rect={rect}>
                 {highlight?.note ? (
-                    <Box padding="ms" borderBottomWidth={1} borderColor="border">
+                    <Box padding="ms" borderBottomWidth={1} borderColor="track">
                         <Text variant="caption" color="text" numberOfLines={4}>
                             {highlight.note}
                         </Text>
@@ -151,7 +151,7 @@ export function SelectionMenu({
                                 onPress={() => run(() => applyColor(color))}
                             />
                         ))}
-                        <Box width={1} height={28} backgroundColor="border" />
+                        <Box width={1} height={28} backgroundColor="track" />
                         {renderAction(NotebookPen, t('selection.note'), editNote)}
                         {highlight
                             ? renderAction(Trash, t('common:delete'), async () =>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { FloatingCard } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { compareLocators, type Locator } from '@/domain/locator';
 import { formatPercent } from '@/i18n/format';
-import { COMPACT_FONT_SCALE, FLOATING_SHADOW } from '@/theme/theme';
+import { COMPACT_FONT_SCALE } from '@/theme/theme';
 import { useRemotePositionOffer } from '../hooks/useRemotePositionOffer';
 
 interface RemotePositionPromptProps {
@@ -29,13 +29,13 @@ export function RemotePositionPrompt({ bookId, locator, onJump }: RemotePosition
     return (
         <Box
             position="absolute"
-            top={insets.top + 8}
+            top={Math.max(insets.top, 4)}
             left={insets.left + 12}
             right={insets.right + 12}
             alignItems="center"
             pointerEvents="box-none"
         >
-            <Card
+            <FloatingCard
                 role="alert"
                 flexDirection="row"
                 alignItems="center"
@@ -44,10 +44,7 @@ export function RemotePositionPrompt({ bookId, locator, onJump }: RemotePosition
                 maxWidth={480}
                 paddingLeft="m"
                 paddingRight="xs"
-                paddingVertical="s"
-                borderRadius="xl"
-                borderColor="track"
-                style={{ boxShadow: FLOATING_SHADOW }}
+                paddingVertical="xs"
             >
                 <Box flex={1} gap="xxs">
                     <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -78,7 +75,7 @@ export function RemotePositionPrompt({ bookId, locator, onJump }: RemotePosition
                     accessibilityLabel={t('remotePosition.dismiss')}
                     onPress={dismissOffer}
                 />
-            </Card>
+            </FloatingCard>
         </Box>
     );
 }
