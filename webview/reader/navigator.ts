@@ -9,9 +9,7 @@ import { PagedView } from './views/pagedView';
 import { ScrollView } from './views/scrollView';
 import type { TurnStep, View, ViewEvents, ViewPosition } from './views/view';
 
-export interface NavigatorEvents extends Pick<ViewEvents, 'onSectionsChange'> {
-    /** More pages of the layout have been counted. */
-    onMeasure(): void;
+export interface NavigatorEvents extends Pick<ViewEvents, 'onSectionsChange' | 'onMeasure'> {
     onMove(cause: PageLocation['cause']): void;
 }
 
@@ -34,6 +32,8 @@ export class Navigator {
         const ViewClass = layout.settings.layout === 'paged' ? PagedView : ScrollView;
         this.view = new ViewClass(layout, {
             onSectionsChange: events.onSectionsChange,
+            onMeasure: events.onMeasure,
+            onShift: () => this.schedule(() => this.returnToLocator()),
             onScroll: () => this.schedule(async () => this.finishTurn()),
         });
     }
@@ -74,9 +74,14 @@ export class Navigator {
     refresh(): void {
         if (this.pendingCause) return this.show(this.locator, this.pendingCause);
         this.schedule(async () => {
-            if (this.view.canRefine()) await this.layout.guard(this.view.show(this.locator));
-            if (!this.pendingCause) this.report('layout', this.view.getPosition());
+            if (this.view.canRefine()) await this.returnToLocator();
+            else if (!this.pendingCause) this.report('layout', this.view.getPosition());
         });
+    }
+
+    private async returnToLocator(): Promise<void> {
+        await this.layout.guard(this.view.show(this.locator));
+        if (!this.pendingCause) this.report('layout', this.view.getPosition());
     }
 
     private schedule(move: () => Promise<void>): void {

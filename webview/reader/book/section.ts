@@ -1,8 +1,7 @@
 import type { Segment } from '@/domain/content';
 import type { Locator, LocatorRange } from '@/domain/locator';
-import { SectionText } from './sectionText';
-
-const BLOCK_SELECTOR = 'p, li, dd, pre, blockquote, figure, div';
+import { hideOutside, revealAll } from './excerpt';
+import { SectionText, type OffsetRange } from './sectionText';
 
 function createElement(
     name: string,
@@ -41,7 +40,8 @@ export class Section {
     readonly spacer = createElement('ink-spacer', {});
     readonly endMarker = createElement('ink-end', {});
     readonly noteLayer = createElement('ink-notes', {});
-    private readonly deferredElements: Element[] = [];
+    /** The only part of the text that is laid out. Null if all of it is. */
+    excerpt: OffsetRange | null = null;
     private cachedText: SectionText | null = null;
 
     constructor(
@@ -74,35 +74,21 @@ export class Section {
     }
 
     get text(): SectionText {
-        return (this.cachedText ??= new SectionText(this.body));
+        return (this.cachedText ??= new SectionText(this.body, this.excerpt));
     }
 
-    /** Whether `deferAfter` is hiding the end of the section. */
-    get isPartial(): boolean {
-        return this.deferredElements.length > 0;
+    /** Hides the content outside `excerpt`, so that a first page is laid out sooner. */
+    showExcerpt(excerpt: OffsetRange): void {
+        if (excerpt.start === 0 && excerpt.end >= this.text.text.length) return;
+        hideOutside(this.body, this.text, excerpt);
+        this.excerpt = excerpt;
+        this.cachedText = null;
     }
 
-    /** Hides the blocks after the one that holds `offset`, so that a first page is laid out sooner. */
-    deferAfter(offset: number): void {
-        // Hidden rows would change the width of a table's columns.
-        if (offset >= this.text.text.length || this.body.querySelector('table')) return;
-        const { startContainer } = this.text.createRange(offset, offset + 1);
-        const lastBlock = startContainer.parentElement?.closest(BLOCK_SELECTOR) ?? this.body;
-        for (
-            let block = lastBlock;
-            this.body.contains(block.parentElement);
-            block = block.parentElement!
-        ) {
-            for (let next = block.nextElementSibling; next; next = next.nextElementSibling) {
-                next.toggleAttribute('data-deferred', true);
-                this.deferredElements.push(next);
-            }
-        }
-    }
-
-    revealDeferred(): void {
-        for (const element of this.deferredElements.splice(0))
-            element.removeAttribute('data-deferred');
+    revealAll(): void {
+        revealAll(this.body);
+        this.excerpt = null;
+        this.cachedText = null;
     }
 
     /** `offset` is relative to this segment. */

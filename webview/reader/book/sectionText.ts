@@ -1,6 +1,12 @@
-import { buildTextModel, type TextModel } from '../../shared/textModel';
+import { buildTextModel, type TextModel, type TextUnit } from '../../shared/textModel';
 import { findFirstIndex } from '../binarySearch';
 import { findWideTableRowRect } from './wideTables';
+
+/** Offsets into a section's text. `end` is excluded. */
+export interface OffsetRange {
+    readonly start: number;
+    readonly end: number;
+}
 
 export interface RenderedCharacter {
     readonly offset: number;
@@ -12,15 +18,23 @@ export class SectionText {
     readonly text: string;
     private readonly units: TextModel['units'];
     private readonly probe = new Range();
+    private readonly renderedRange: OffsetRange;
 
-    constructor(root: Element) {
+    /** Only the characters in `excerpt`, if there is one, are looked for on screen. */
+    constructor(root: Element, excerpt: OffsetRange | null) {
         ({ text: this.text, units: this.units } = buildTextModel(root));
+        this.renderedRange = excerpt ?? { start: 0, end: this.text.length };
+    }
+
+    /** `offset` must be within the text. */
+    findUnit(offset: number): TextUnit {
+        return this.units[this.findUnitIndex(offset)]!;
     }
 
     /** `startOffset` must be below `endOffset`, and both within the text. */
     createRange(startOffset: number, endOffset: number, range = new Range()): Range {
-        const first = this.units[this.findUnitIndex(startOffset)]!;
-        const last = this.units[this.findUnitIndex(endOffset - 1)]!;
+        const first = this.findUnit(startOffset);
+        const last = this.findUnit(endOffset - 1);
         if (first.node instanceof Text) range.setStart(first.node, startOffset - first.offset);
         else range.setStartBefore(first.node);
         if (last.node instanceof Text) range.setEnd(last.node, endOffset - last.offset);
@@ -41,10 +55,12 @@ export class SectionText {
         return unit.node === node && node instanceof Text ? unit.offset + nodeOffset : unit.offset;
     }
 
-    /** Returns the first character from `offset` on that takes up space. */
-    findRenderedCharacter(offset: number): RenderedCharacter | null {
+    /** Returns the first character from `fromOffset` on that takes up space. */
+    findRenderedCharacter(fromOffset: number): RenderedCharacter | null {
+        const offset = Math.max(fromOffset, this.renderedRange.start);
         for (let index = this.findUnitIndex(offset); index < this.units.length; index++) {
             const unit = this.units[index]!;
+            if (unit.offset >= this.renderedRange.end) break;
             const endOffset = this.units[index + 1]?.offset ?? this.text.length;
             for (let current = Math.max(offset, unit.offset); current < endOffset; current++) {
                 const rect = this.measureCharacter(current);
@@ -58,7 +74,8 @@ export class SectionText {
 
     /**
      * Returns the offset of the first character whose rectangle satisfies `predicate`, which must be
-     * monotonic in reading order. Returns 0 if all do, and the text's length if none does.
+     * monotonic in reading order. Returns where the rendered text starts if all do, and the text's
+     * length if none does.
      */
     findFirstOffset(predicate: (rect: DOMRect) => boolean): number {
         const firstOffset = findFirstIndex(this.text.length, (offset) => {
@@ -67,7 +84,7 @@ export class SectionText {
         });
         const character = this.findRenderedCharacter(firstOffset);
         if (!character) return this.text.length;
-        return firstOffset === 0 ? 0 : character.offset;
+        return firstOffset === 0 ? this.renderedRange.start : character.offset;
     }
 
     private findUnitIndex(offset: number): number {

@@ -57,6 +57,12 @@ export function placeSection(section: Section, start: FlowPoint, geometry: PageG
     return start.column;
 }
 
+/** Leaves the first `columnCount` columns of `section` empty, in place of content that is hidden. */
+export function skipColumns(section: Section, columnCount: number): void {
+    section.spacer.style.blockSize = `${columnCount * 100}%`;
+    section.spacer.style.marginBlockEnd = '0';
+}
+
 function measureTrailingMargin(body: Element): number {
     let margin = 0;
     for (let child = body.lastElementChild; child; child = child.lastElementChild) {

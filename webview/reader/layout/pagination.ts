@@ -8,27 +8,45 @@ export interface Flow {
     readonly lastIndex: number;
 }
 
-type StoredPoint = [column: number, extent: number, margin: number];
+export interface PageStart {
+    /** From 0 at the start of the flow. */
+    readonly pageIndex: number;
+    /** The offset of the page's first character in its segment. */
+    readonly offset: number;
+}
+
+type StoredSegment = [column: number, extent: number, margin: number, pageStarts?: PageStart[]];
+
+/** Page starts are kept for this many segments on each side of the latest one. */
+const RETAINED_NEIGHBOR_COUNT = 4;
 
 /**
  * Where each segment ends in one layout. A segment starts where the previous one of its flow ends,
  * so pages break as if the whole chapter were laid out at once.
  */
 export class Pagination {
-    private ends: (FlowPoint | undefined)[] = [];
+    private readonly ends: (FlowPoint | undefined)[] = [];
+    private readonly pageStarts = new Map<number, readonly PageStart[]>();
 
     constructor(
         private readonly segments: { readonly starts: readonly Locator[] },
         private readonly geometry: Pick<PageGeometry, 'isFixed' | 'columnsPerPage'>,
         measurements = '[]',
     ) {
-        this.ends = (JSON.parse(measurements) as (StoredPoint | null)[]).map((point) =>
-            point ? { column: point[0], extent: point[1], margin: point[2] } : undefined,
-        );
+        (JSON.parse(measurements) as (StoredSegment | null)[]).forEach((stored, index) => {
+            if (!stored) return;
+            const [column, extent, margin, pageStarts] = stored;
+            this.ends[index] = { column, extent, margin };
+            if (pageStarts) this.pageStarts.set(index, pageStarts);
+        });
     }
 
     serialize(): string {
-        return JSON.stringify(this.ends.map((end) => end && [end.column, end.extent, end.margin]));
+        const segments = this.ends.map((end, index) => {
+            const pageStarts = this.pageStarts.get(index);
+            return end && [end.column, end.extent, end.margin, ...(pageStarts ? [pageStarts] : [])];
+        });
+        return JSON.stringify(segments);
     }
 
     getFlow(index: number): Flow {
@@ -56,8 +74,25 @@ export class Pagination {
         const previous = this.ends[index];
         if (previous && (previous.column !== end.column || previous.extent !== end.extent)) {
             this.ends.fill(undefined, index, this.getFlow(index).lastIndex + 1);
+            this.pageStarts.clear();
         }
         this.ends[index] = end;
+    }
+
+    /** Returns undefined unless segment `index` was read recently. */
+    getPageStarts(index: number): readonly PageStart[] | undefined {
+        return this.pageStarts.get(index);
+    }
+
+    setPageStarts(index: number, pageStarts: readonly PageStart[]): void {
+        this.pageStarts.set(index, pageStarts);
+        for (const other of this.pageStarts.keys()) {
+            if (Math.abs(other - index) > RETAINED_NEIGHBOR_COUNT) this.pageStarts.delete(other);
+        }
+    }
+
+    discardPageStarts(): void {
+        this.pageStarts.clear();
     }
 
     /** Returns the first unmeasured segment of the inclusive range, or null. */

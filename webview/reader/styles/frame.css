@@ -54,7 +54,8 @@ ink-measure {
 
 ink-pages {
     position: absolute;
-    inset: 0;
+    inset: 0 -100vw;
+    overflow: clip;
     touch-action: none;
     will-change: transform;
 }
@@ -88,8 +89,8 @@ ink-end {
 }
 
 ink-pages > ink-section {
+    margin-inline: 100vw;
     transform: translate(-300vw, -100000px);
-    will-change: transform;
 }
 
 [data-rtl]:root ink-pages > ink-section {

@@ -96,7 +96,14 @@
             display: none !important;
         }
 
-        & [data-continued] {
+        /* An empty block takes the indent and the drop cap that belong to the hidden first line. */
+        & [data-resumed]::before {
+            all: initial !important;
+            content: '' !important;
+            display: block !important;
+        }
+
+        & :is([data-continued], [data-resumed]) {
             margin-block-start: 0 !important;
             padding-block-start: 0 !important;
             border-block-start: 0 !important;

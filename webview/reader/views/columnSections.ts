@@ -1,21 +1,9 @@
 import type { Locator } from '@/domain/locator';
-import type { Section } from '../book/section';
 import type { BookLayout } from '../layout/bookLayout';
-import { FLOW_START, measureEnd, placeSection, type FlowPoint } from '../layout/columnLayout';
-import { estimatePageLength } from '../layout/pageGeometry';
+import { FLOW_START, type FlowPoint } from '../layout/columnLayout';
 import { waitForLayoutFonts } from '../styles/fonts';
+import { ColumnSection } from './columnSection';
 import type { ViewEvents } from './view';
-
-export interface ColumnSection {
-    readonly section: Section;
-    /** The flow's column in which the section's box begins. */
-    readonly firstColumn: number;
-    readonly start: FlowPoint;
-    /** Moves on when a partial section is completed. */
-    end: FlowPoint;
-    /** The offset at which a page starts, by its index in the flow, for the pages found so far. */
-    readonly pageStartOffsets: Map<number, number>;
-}
 
 /** The sections of the paged view, each laid out in columns from where the previous one ends. */
 export class ColumnSections {
@@ -27,7 +15,7 @@ export class ColumnSections {
     constructor(
         private readonly layout: BookLayout,
         private readonly container: HTMLElement,
-        private readonly onChange: ViewEvents['onSectionsChange'],
+        private readonly events: ViewEvents,
     ) {}
 
     list(): ColumnSection[] {
@@ -54,12 +42,12 @@ export class ColumnSections {
     async load(index: number): Promise<ColumnSection> {
         if (!this.pending.has(index)) this.pending.set(index, this.render(index));
         const columnSection = await this.pending.get(index)!;
-        if (columnSection.section.isPartial) this.pending.set(index, this.complete(columnSection));
+        if (columnSection.section.excerpt) this.pending.set(index, this.complete(columnSection));
         return this.pending.get(index) ?? columnSection;
     }
 
-    /** Like `load`, but a new section is laid out only to about a page after `locator`. */
-    loadThrough(index: number, locator: Locator): Promise<ColumnSection> {
+    /** Like `load`, but a new section is laid out only around the page of `locator`. */
+    loadExcerpt(index: number, locator: Locator): Promise<ColumnSection> {
         if (this.pending.has(index)) return this.load(index);
         this.pending.set(index, this.render(index, locator));
         return this.pending.get(index)!;
@@ -72,52 +60,56 @@ export class ColumnSections {
             this.rendered.delete(index);
             this.pending.delete(index);
         }
-        if (indexes.length > 0) this.onChange();
+        if (indexes.length > 0) this.events.onSectionsChange();
     }
 
-    private async render(index: number, throughLocator?: Locator): Promise<ColumnSection> {
-        const { pagination, geometry, settings } = this.layout;
+    /** Stores where the pages of a section start, so that the next opening can lay out only one. */
+    recordPageStarts(columnSection: ColumnSection): void {
+        const { pagination } = this.layout;
+        const { index, excerpt, segment } = columnSection.section;
+        const isExact = !excerpt && !this.isEstimated(index);
+        if (!isExact || segment.viewport || pagination.getPageStarts(index)) return;
+        pagination.setPageStarts(index, columnSection.listPageStarts());
+        this.events.onMeasure();
+    }
+
+    private async render(index: number, excerptLocator?: Locator): Promise<ColumnSection> {
+        const { pagination } = this.layout;
         if (!this.isEstimated(index)) await this.layout.measureUpTo(index);
         const start = this.estimatedStarts.get(index) ?? pagination.getStart(index)!;
-        let firstColumn = 0;
-        const section = await this.layout.renderSection(index, (newSection) => {
-            firstColumn = placeSection(newSection, start, geometry);
-            if (throughLocator && !newSection.segment.viewport) {
-                newSection.deferAfter(
-                    newSection.toOffset(throughLocator) + estimatePageLength(settings, geometry),
-                );
-            }
+        let columnSection!: ColumnSection;
+        await this.layout.renderSection(index, (section) => {
+            columnSection = new ColumnSection(section, start, this.layout);
+            const pageStarts = pagination.getPageStarts(index) ?? [];
+            if (excerptLocator) columnSection.limitToExcerpt(excerptLocator, pageStarts);
             // Document order is reading order, which selection and screen readers follow.
             const next = this.list().find((other) => other.section.index > index);
-            this.container.insertBefore(newSection.element, next?.section.element ?? null);
+            this.container.insertBefore(section.element, next?.section.element ?? null);
         });
-        const columnSection = {
-            section,
-            firstColumn,
-            start,
-            end: start,
-            pageStartOffsets: new Map(),
-        };
         this.rendered.set(index, columnSection);
         return this.measure(columnSection);
     }
 
     private async complete(columnSection: ColumnSection): Promise<ColumnSection> {
-        columnSection.section.revealDeferred();
+        columnSection.revealAll();
         await this.layout.guard(waitForLayoutFonts(columnSection.section.flow));
+        if (columnSection.hasShifted()) {
+            this.layout.pagination.discardPageStarts();
+            this.events.onShift();
+        }
         return this.measure(columnSection);
     }
 
     private measure(columnSection: ColumnSection): ColumnSection {
-        const { pagination, geometry } = this.layout;
-        const { section, firstColumn } = columnSection;
-        const { index, isPartial } = section;
-        const end = (columnSection.end = measureEnd(section, firstColumn, geometry));
-        if (!isPartial && !this.isEstimated(index)) pagination.setEnd(index, end);
-        if (!isPartial && this.isEstimated(index) && index < pagination.getFlow(index).lastIndex) {
+        const { pagination } = this.layout;
+        columnSection.measure();
+        const { section, end } = columnSection;
+        const { index, excerpt } = section;
+        if (!excerpt && !this.isEstimated(index)) pagination.setEnd(index, end);
+        if (!excerpt && this.isEstimated(index) && index < pagination.getFlow(index).lastIndex) {
             this.estimatedStarts.set(index + 1, end);
         }
-        this.onChange(section);
+        this.events.onSectionsChange(section);
         return columnSection;
     }
 }

@@ -1,9 +1,10 @@
 import type { Locator } from '@/domain/locator';
 import type { Section } from '../book/section';
 import type { BookLayout } from '../layout/bookLayout';
-import { countColumns, getColumn } from '../layout/columnLayout';
-import { waitForPaint } from '../layout/idleScheduler';
-import { ColumnSections, type ColumnSection } from './columnSections';
+import { countColumns } from '../layout/columnLayout';
+import { waitForIdle, waitForPaint } from '../layout/idleScheduler';
+import type { ColumnSection } from './columnSection';
+import { ColumnSections } from './columnSections';
 import { PageSlider } from './pageSlider';
 import type { TurnStep, View, ViewEvents, ViewPosition } from './view';
 
@@ -28,7 +29,7 @@ export class PagedView implements View {
         private readonly layout: BookLayout,
         events: ViewEvents,
     ) {
-        this.sections = new ColumnSections(layout, this.element, events.onSectionsChange);
+        this.sections = new ColumnSections(layout, this.element, events);
     }
 
     listSections(): Section[] {
@@ -40,12 +41,9 @@ export class PagedView implements View {
         const index = this.layout.segments.findIndex(locator);
         await this.sections.discardEstimates();
         if (!this.canLoadQuickly(index)) this.sections.estimateStart(index);
-        const anchor = await this.sections.loadThrough(index, locator);
+        const anchor = await this.sections.loadExcerpt(index, locator);
         if (!anchor.section.findRect(locator)) await this.sections.load(index);
-        const rect = anchor.section.findRect(locator);
-        const lastColumn = Math.max(anchor.firstColumn, countColumns(anchor.end) - 1);
-        const column = rect ? this.getFlowColumn(anchor, rect) : lastColumn;
-        await this.showPage(anchor, this.toPageIndex(Math.min(column, lastColumn)));
+        await this.showPage(anchor, anchor.findPageIndex(locator));
     }
 
     async turn(step: TurnStep): Promise<boolean> {
@@ -88,8 +86,10 @@ export class PagedView implements View {
         this.sections.removeWhere((index) => !this.isAdjacent(index));
         // Finding a page's edges is most of the work of a turn, so the neighbours' are found now.
         const { pageIndex, first, last } = this.page;
-        this.findPageStartOffset(first, pageIndex - 1);
-        for (const pageOffset of [0, 1, 2]) this.findPageStartOffset(last, pageIndex + pageOffset);
+        first.findPageStartOffset(pageIndex - 1);
+        for (const pageOffset of [0, 1, 2]) last.findPageStartOffset(pageIndex + pageOffset);
+        await this.layout.guard(waitForIdle());
+        if (!this.isNavigating) this.sections.recordPageStarts(this.page.first);
     }
 
     canRefine(): boolean {
@@ -134,8 +134,7 @@ export class PagedView implements View {
         const { firstIndex, lastIndex } = this.layout.pagination.getFlow(anchor.section.index);
         const startColumn = pageIndex * columnsPerPage;
         const endColumn = startColumn + columnsPerPage;
-        // A partial section is enough only if it runs on past the page.
-        if (countColumns(anchor.end) <= endColumn) await this.sections.load(anchor.section.index);
+        if (!anchor.hasPage(pageIndex)) await this.sections.load(anchor.section.index);
         const shown = [anchor];
         while (
             shown[0]!.section.index > firstIndex &&
@@ -210,29 +209,9 @@ export class PagedView implements View {
         for (const columnSection of this.sections.list()) {
             const { section } = columnSection;
             if (section.index < first.section.index || section.index > last.section.index) continue;
-            const offset = this.findPageStartOffset(columnSection, pageIndex + pageOffset);
+            const offset = columnSection.findPageStartOffset(pageIndex + pageOffset);
             if (offset < section.text.text.length) return section.toLocator(offset);
         }
         return last.section.toLocator(last.section.text.text.length);
-    }
-
-    /** Returns the length of the section's text if none of it is on or after page `pageIndex`. */
-    private findPageStartOffset(columnSection: ColumnSection, pageIndex: number): number {
-        const { section, pageStartOffsets } = columnSection;
-        const offset =
-            pageStartOffsets.get(pageIndex) ??
-            section.text.findFirstOffset(
-                (rect) => this.toPageIndex(this.getFlowColumn(columnSection, rect)) >= pageIndex,
-            );
-        if (!section.isPartial) pageStartOffsets.set(pageIndex, offset);
-        return offset;
-    }
-
-    private getFlowColumn({ section, firstColumn }: ColumnSection, rect: DOMRect): number {
-        return firstColumn + getColumn(section, rect, this.layout.geometry);
-    }
-
-    private toPageIndex(column: number): number {
-        return Math.floor(column / this.layout.geometry.columnsPerPage);
     }
 }

@@ -15,6 +15,10 @@ export interface ViewPosition {
 export interface ViewEvents {
     /** Sections were added or removed, or `changedSection` was laid out. */
     onSectionsChange(changedSection?: Section): void;
+    /** The layout's `pagination` has more to store. */
+    onMeasure(): void;
+    /** A page shown from outdated measurements has moved, and may lack the reading position. */
+    onShift(): void;
     /** The user scrolled, and the scrolling has settled. */
     onScroll(): void;
 }
