@@ -22,9 +22,8 @@ export async function connectWebKitReader(
     }
 
     const exchange = pollMessages().catch((error: unknown) => void driver.errors.push(error));
-    await driver.waitForLocation('layout', () =>
-        driver.host.connect((message) => pendingMessages.push(message)),
-    );
+    driver.postToPage = (message) => pendingMessages.push(message);
+    await driver.waitForLocation('layout', driver.host.handleLoad);
     return () => {
         isConnected = false;
         return exchange;

@@ -84,8 +84,8 @@ export async function buildReaderPage(): Promise<void> {
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, viewport-fit=cover">
 <style>${css}</style>
 ${fontTemplates.join('')}
-</head>
-<body><ink-stage></ink-stage><script>${script}</script></body>
+<script>${script}</script></head>
+<body><ink-stage></ink-stage></body>
 </html>
 `,
     );

@@ -94,6 +94,7 @@ export const appMessageSchema = z.discriminatedUnion('type', [
 export function createPageMessageSchema() {
     const count = z.nullable(number);
     return z.discriminatedUnion('type', [
+        z.object({ type: z.literal('ready') }),
         z.object({ type: z.literal('segmentRequest'), locators: z.array(locator) }),
         z.object({
             type: z.literal('location'),

@@ -30,6 +30,7 @@ export class ReaderDriver {
     readonly errors: unknown[] = [];
     selection: TextSelection | null = null;
     centerTapCount = 0;
+    postToPage: (message: string) => void = () => undefined;
     private props: ReaderHostProps;
 
     constructor(core: Core, content: BookContent, options: ReaderOptions = {}) {
@@ -51,7 +52,7 @@ export class ReaderDriver {
             ...options,
             appearance: { ...createInitialAppearance('light'), ...options.appearance },
         };
-        this.host = createReaderHost(core, this.props);
+        this.host = createReaderHost(core, this.props, (message) => this.postToPage(message));
     }
 
     get location(): ReaderLocation {

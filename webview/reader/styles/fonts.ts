@@ -34,8 +34,9 @@ export async function loadFontFaces(fontFamily: FontFamily, root?: Element): Pro
     };
     const loads = Object.entries(samples).flatMap(([style, text]) => {
         const font = `${style} 1em ${getFontName(fontFamily)}`;
-        const characters = [...new Set(text)].join('');
-        const isNeeded = characters && !document.fonts.check(font, characters);
+        // One letter stands for all of ASCII, which a single face covers.
+        const characters = `a${[...new Set(text?.replace(/[ -~]+/g, ''))].join('')}`;
+        const isNeeded = text && !document.fonts.check(font, characters);
         return isNeeded ? [document.fonts.load(font, characters)] : [];
     });
     await Promise.allSettled(loads);

@@ -51,11 +51,13 @@ export class ColumnSection {
         section.showExcerpt({ start: page?.offset ?? 0, end: offset + length });
         if (!page) return;
         this.excerptStart = page;
+        for (const { pageIndex, offset } of pageStarts) this.pageStartOffsets.set(pageIndex, offset);
         skipColumns(section, page.pageIndex * geometry.columnsPerPage - this.firstColumn);
     }
 
     revealAll(): void {
         this.section.revealAll();
+        this.pageStartOffsets.clear();
         placeSection(this.section, this.start, this.layout.geometry);
     }
 
@@ -86,6 +88,11 @@ export class ColumnSection {
 
     /** Returns the page of `locator`, or the section's last page if no text follows it. */
     findPageIndex(locator: Locator): number {
+        const offset = this.section.toOffset(locator);
+        for (const [pageIndex, startOffset] of this.pageStartOffsets) {
+            const endOffset = this.pageStartOffsets.get(pageIndex + 1) ?? 0;
+            if (startOffset <= offset && offset < endOffset) return pageIndex;
+        }
         const rect = this.section.findRect(locator);
         const lastColumn = Math.max(this.firstColumn, countColumns(this.end) - 1);
         const lastPageIndex = this.toPageIndex(lastColumn);

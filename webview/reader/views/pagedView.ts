@@ -68,9 +68,9 @@ export class PagedView implements View {
         const { segments } = this.layout;
         const firstIndex = this.page.first.section.index;
         const lastIndex = this.page.last.section.index;
-        segments.request(firstIndex - 1, lastIndex + 1);
         for (const index of new Set([lastIndex, firstIndex, lastIndex + 1, firstIndex - 1])) {
             await this.layout.guard(waitForPaint());
+            segments.request(firstIndex - 1, lastIndex + 1);
             const isStale = this.isNavigating || !this.isAdjacent(index);
             if (
                 isStale ||

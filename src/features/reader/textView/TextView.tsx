@@ -14,7 +14,7 @@ interface ReaderPageProps extends TextViewProps {
 function ReaderPage({ ref, onCrash, ...props }: ReaderPageProps) {
     const { core, services } = useRuntime();
     const pageRef = useRef<LocalPageHandle>(null);
-    const [host] = useState(() => createReaderHost(core, props));
+    const [host] = useState(() => createReaderHost(core, props, (message) => pageRef.current?.postMessage(message)));
 
     useEffect(() => host.setProps(props));
     useImperativeHandle(ref, () => ({ ...host, focus: () => pageRef.current?.focus() }), [host]);
@@ -24,7 +24,7 @@ function ReaderPage({ ref, onCrash, ...props }: ReaderPageProps) {
             ref={pageRef}
             pageName="reader"
             accessibilityLabel={props.book.title}
-            onLoad={() => host.connect((message) => pageRef.current?.postMessage(message))}
+            onLoad={host.handleLoad}
             onMessage={host.receiveMessage}
             onCrash={() => onCrash(host.getLocator())}
             style={styles.page}

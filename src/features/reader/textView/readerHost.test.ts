@@ -28,7 +28,8 @@ async function connectHost(options?: ReaderOptions) {
     const core = await createTestCore();
     const driver = new ReaderDriver(core, await storeTestBook(core, BOOK), options);
     const messages: AppMessage[] = [];
-    driver.host.connect((message) => messages.push(JSON.parse(message) as AppMessage));
+    driver.postToPage = (message) => messages.push(JSON.parse(message) as AppMessage);
+    driver.host.receiveMessage('{"type":"ready"}');
     await driver.waitUntil(() => messages.length > 0);
     return { driver, messages, openMessage: messages.shift() as OpenMessage };
 }
@@ -39,6 +40,16 @@ test("resolves resource URLs in tags and leaves the book's text alone", async ()
     expect(openMessage.batch.segments[0]?.html).toMatch(
         /^<p>See inkleaf-resource:0.png<\/p><img src="file:.*\/resources\/[\w-]+\/0.png">$/,
     );
+});
+
+test('does not open the book again when the page finishes loading', async () => {
+    const { driver, messages } = await connectHost();
+
+    driver.host.handleLoad();
+    driver.host.receiveMessage(JSON.stringify({ type: 'segmentRequest', locators: [LOCATOR] }));
+
+    await driver.waitUntil(() => messages.length > 0);
+    expect(messages).toMatchObject([{ type: 'segments' }]);
 });
 
 test('sends a stylesheet once', async () => {

@@ -14,8 +14,8 @@ import { createSegmentLoader } from './segmentLoader';
 
 /** The app's side of one load of the reader page. */
 export interface ReaderHost extends Omit<TextViewHandle, 'focus'> {
-    /** Opens the book in the page, which has loaded and receives what `postMessage` is given. */
-    connect(postMessage: (message: string) => void): void;
+    /** Opens the book in the page, unless the page's `ready` message already has. */
+    handleLoad(): void;
     receiveMessage(message: string): void;
     /** Sends the page whatever differs from the previous props. */
     setProps(props: ReaderHostProps): void;
@@ -38,14 +38,15 @@ function listNearbyHighlights(
 }
 
 /** Starts to read the first segment at once, while the page is still loading. */
-export function createReaderHost(core: Core, initialProps: ReaderHostProps): ReaderHost {
+export function createReaderHost(core: Core, initialProps: ReaderHostProps, postToPage: (message: string) => void): ReaderHost {
     const { contentId } = initialProps.content;
     const loadSegments = createSegmentLoader(core, contentId);
     // Keeps batches in order, since a batch omits the stylesheets that an earlier one holds.
     const enqueue = createSerialQueue();
     let props = initialProps;
     let locator = props.initialLocator;
-    let postToPage: ((message: string) => void) | null = null;
+    let opening: Promise<void> | undefined;
+    let isOpen = false;
     /** The props that the page has been sent. Null until it shows its first page. */
     let sentProps: ReaderHostProps | null = null;
     let openedProps = props;
@@ -55,7 +56,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         loadSegments(hasSegment ? [locator] : []),
         listPageCounts(core.contentDatabase, contentId),
     ]);
-    // `connect` reports the rejection.
+    // `openOnce` reports the rejection.
     openingData.catch(() => undefined);
 
     function reportError(error: unknown): void {
@@ -63,7 +64,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
     }
 
     function send(message: AppMessage): void {
-        postToPage?.(JSON.stringify(message));
+        if (isOpen) postToPage(JSON.stringify(message));
     }
 
     function sendUpdates(previousProps: ReaderHostProps): void {
@@ -71,12 +72,12 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         sentProps = props;
     }
 
-    async function open(postMessage: (message: string) => void): Promise<void> {
+    async function open(): Promise<void> {
         const [batch, pageCounts] = await openingData;
         // The other highlights follow the first page, so that their number does not delay it.
         const highlights = listNearbyHighlights(props.highlights, locator);
         openedProps = { ...props, highlights, searchMatch: null, spokenRange: null };
-        postToPage = postMessage;
+        isOpen = true;
         send({
             type: 'open',
             language: props.book.language,
@@ -90,8 +91,14 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         });
     }
 
+    function openOnce(): void {
+        opening ??= open().catch(reportError);
+    }
+
     async function handleMessage(message: PageMessage): Promise<void> {
         switch (message.type) {
+            case 'ready':
+                return openOnce();
             case 'segmentRequest':
                 return enqueue(async () =>
                     send({ type: 'segments', batch: await loadSegments(message.locators) }),
@@ -126,13 +133,13 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
     }
 
     return {
-        connect: (postMessage) => void open(postMessage).catch(reportError),
+        handleLoad: openOnce,
         receiveMessage: (message) => void parseAndHandleMessage(message).catch(reportError),
         setProps(nextProps) {
             props = nextProps;
             if (sentProps) return sendUpdates(sentProps);
             // The first page may be waiting for its chapter to convert.
-            if (postToPage && props.content !== openedProps.content) {
+            if (isOpen && props.content !== openedProps.content) {
                 openedProps = { ...openedProps, content: props.content };
                 send({ type: 'outline', outline: toOutline(props) });
             }
