@@ -3,7 +3,7 @@ import { addMarkableBook } from '@dev/testing/testMarks';
 import { listStringsOutsideText, renderApp } from '@dev/testing/renderApp';
 import { createTestCore } from '@dev/testing/testCore';
 import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { PageMessage } from '@webview/protocol/readerProtocol';
+import type { PageMessage } from '@webview/protocol/readerEvents';
 import { View } from 'react-native';
 import { updateAppSettings } from './core/appSettings';
 import { saveSession } from './database/sessionRepository';

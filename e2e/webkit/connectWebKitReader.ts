@@ -22,7 +22,7 @@ export async function connectWebKitReader(
     }
 
     const exchange = pollMessages().catch((error: unknown) => void driver.errors.push(error));
-    driver.postToPage = (message) => pendingMessages.push(message);
+    driver.host.connect((message) => pendingMessages.push(message));
     await driver.waitForLocation('layout', driver.host.handleLoad);
     return () => {
         isConnected = false;

@@ -3,6 +3,7 @@ import { after, afterEach, before, test } from 'node:test';
 import { createNodeStorageServices } from '@dev/node/nodeStorageServices';
 import { createTemporaryDirectory, removeDirectory } from '@dev/node/temporaryDirectory';
 import { openCore, type Core } from '@/core/core';
+import type { BookContent } from '@/domain/content';
 import {
     createHighlightScript,
     createSelectionScript,
@@ -40,8 +41,12 @@ after(async () => {
     removeDirectory(directory);
 });
 
-async function openReader(book: TestBook, options?: ReaderOptions): Promise<ReaderDriver> {
-    const driver = new ReaderDriver(core, await storeTestBook(core, book), options);
+async function openReader(
+    book: TestBook | BookContent,
+    options?: ReaderOptions,
+): Promise<ReaderDriver> {
+    const content = 'contentId' in book ? book : await storeTestBook(core, book);
+    const driver = new ReaderDriver(core, content, options);
     disconnect = await connectWebKitReader(session, driver);
     return driver;
 }
@@ -80,6 +85,23 @@ for (const presentation of [{}, { direction: 'rtl' }, { writingMode: 'vertical' 
         );
     });
 }
+
+test('keeps the top of the page through a change of font, and reopens there', async () => {
+    const book = createProseBook([2], 30);
+    const content = await storeTestBook(core, book);
+    const reader = await openReader(content, { initialLocator: { chapterIndex: 0, offset: 4000 } });
+    const { locator } = await reader.turnPage();
+
+    const { visibleRange } = await reader.changeAppearance({ fontSize: 23 });
+
+    const expectedText = removeWhiteSpace(getRangeText(book, visibleRange));
+    assert.deepEqual(visibleRange.start, locator);
+    await reader.waitForPageCount();
+    assert.equal(await readVisibleText(), expectedText);
+    await disconnect?.();
+    await openReader(content, { initialLocator: locator, appearance: { fontSize: 23 } });
+    assert.equal(await readVisibleText(), expectedText);
+});
 
 test('reports a selection as locators', async () => {
     const book = createProseBook([1]);

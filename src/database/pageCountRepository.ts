@@ -1,4 +1,4 @@
-import type { PageCounts } from '@webview/protocol/readerProtocol';
+import type { PageCounts } from '@webview/protocol/readerEvents';
 import { BOOK_NUMBER_SQL } from './bookNumberSql';
 import type { SqlExecutor } from './database';
 

@@ -84,7 +84,8 @@ export async function buildReaderPage(): Promise<void> {
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, viewport-fit=cover">
 <style>${css}</style>
 ${fontTemplates.join('')}
-<script>${script}</script></head>
+<script>${script}</script>
+</head>
 <body><ink-stage></ink-stage></body>
 </html>
 `,

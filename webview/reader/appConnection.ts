@@ -1,4 +1,4 @@
-import type { PageMessage } from '../protocol/readerProtocol';
+import type { PageMessage } from '../protocol/readerEvents';
 import { postToApp } from '../shared/bridge';
 
 export function sendToApp(message: PageMessage): void {

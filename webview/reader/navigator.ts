@@ -1,9 +1,11 @@
 import { compareLocators, type Locator, type LocatorRange } from '@/domain/locator';
-import type { PageLocation } from '../protocol/readerProtocol';
+import type { PageLocation } from '../protocol/readerEvents';
 import { sendToApp } from './appConnection';
+import { canStartPage } from './book/pageBreaks';
 import type { BookLayout } from './layout/bookLayout';
-import { markBusy } from './layout/idleScheduler';
+import { markBusy, waitForPaint } from './layout/idleScheduler';
 import { countPagesInIdleTime } from './layout/pageCounter';
+import type { PageBreak } from './layout/pagination';
 import { runTask, TaskQueue } from './tasks';
 import { PagedView } from './views/pagedView';
 import { ScrollView } from './views/scrollView';
@@ -33,7 +35,6 @@ export class Navigator {
         this.view = new ViewClass(layout, {
             onSectionsChange: events.onSectionsChange,
             onMeasure: events.onMeasure,
-            onShift: () => this.schedule(() => this.returnToLocator()),
             onScroll: () => this.schedule(async () => this.finishTurn()),
         });
     }
@@ -74,14 +75,20 @@ export class Navigator {
     refresh(): void {
         if (this.pendingCause) return this.show(this.locator, this.pendingCause);
         this.schedule(async () => {
-            if (this.view.canRefine()) await this.returnToLocator();
-            else if (!this.pendingCause) this.report('layout', this.view.getPosition());
+            if (this.view.canRefine()) await this.layout.guard(this.view.show(this.locator));
+            if (!this.pendingCause) this.report('layout', this.view.getPosition());
         });
     }
 
-    private async returnToLocator(): Promise<void> {
-        await this.layout.guard(this.view.show(this.locator));
-        if (!this.pendingCause) this.report('layout', this.view.getPosition());
+    /** Returns the break at which another layout can start a page as the one on screen starts. */
+    findPageBreak(): PageBreak | null {
+        if (!this.position || this.pendingCause || !(this.view instanceof PagedView)) return null;
+        const { start } = this.position.visibleRange;
+        const segmentIndex = this.layout.segments.findIndex(start);
+        const section = this.view.listSections().find(({ index }) => index === segmentIndex);
+        if (!section || section.segment.viewport) return null;
+        const offset = section.toOffset(start);
+        return canStartPage(section.text, offset) ? { segmentIndex, offset } : null;
     }
 
     private schedule(move: () => Promise<void>): void {
@@ -112,8 +119,20 @@ export class Navigator {
             location: { cause, locator: this.locator, visibleRange, isAtEnd, ...pageNumbers },
         });
         this.events.onMove(cause);
-        runTask(this.view.prefetch());
+        runTask(this.view.showsExcerpt() ? this.completeExcerpt() : this.view.prefetch());
         runTask(this.countPages());
+    }
+
+    private async completeExcerpt(): Promise<void> {
+        await waitForPaint();
+        this.schedule(async () => {
+            await this.layout.guard(this.view.completeExcerpt());
+            const position = this.view.getPosition();
+            // The page moves only if the stored page starts were outdated, as by a browser update.
+            const hasMoved = JSON.stringify(position) !== JSON.stringify(this.position);
+            if (hasMoved && !this.pendingCause) this.report('layout', position);
+            else runTask(this.view.prefetch());
+        });
     }
 
     private getPageNumbers({ visibleRange, pageIndex }: ViewPosition) {

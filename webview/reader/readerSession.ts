@@ -1,10 +1,6 @@
 import type { Locator } from '@/domain/locator';
-import type {
-    AppMessage,
-    OpenMessage,
-    PageLocation,
-    SegmentBatch,
-} from '../protocol/readerProtocol';
+import type { AppMessage, OpenMessage, SegmentBatch } from '../protocol/readerCommands';
+import type { PageLocation } from '../protocol/readerEvents';
 import { sendToApp } from './appConnection';
 import { BookStyles } from './book/bookStyles';
 import { SegmentStore } from './book/segmentStore';
@@ -16,9 +12,10 @@ import { handleTap } from './input/taps';
 import { BookLayout } from './layout/bookLayout';
 import { waitForPaint } from './layout/idleScheduler';
 import { calculateGeometry, createLayoutKey } from './layout/pageGeometry';
+import type { PageBreak } from './layout/pagination';
 import { MarkPainter } from './marks/markPainter';
 import { Navigator } from './navigator';
-import { loadFontFaces } from './styles/fonts';
+import { loadCommonFaces } from './styles/fonts';
 import { applyLayout, applyTheme } from './styles/rootStyles';
 import { runTask } from './tasks';
 
@@ -37,6 +34,8 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         book.pageCounts.map(({ layoutKey, measurements }) => [layoutKey, measurements]),
     );
     let settings = book.settings;
+    /** The top of the page on which the user reached `locator`. It outlasts changes of layout. */
+    let anchor: { locator: Locator; pageBreak: PageBreak | null } | undefined;
     const zoom = new PageZoom(
         stage,
         () => book.presentation.layout === 'fixed' && settings.layout === 'paged',
@@ -57,6 +56,9 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         const layoutKey = createLayoutKey(settings, geometry);
         const cached = measurementsByLayout.get(layoutKey);
         const layout = new BookLayout(segments, styles, settings, geometry, cached);
+        // A break starts a column, which is a page only in this case.
+        const canBreak = settings.layout === 'paged' && geometry.columnsPerPage === 1;
+        if (anchor?.pageBreak && canBreak) layout.pagination.setPageBreak(anchor.pageBreak);
         const created = new Navigator(layout, locator, {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
             onMove(moveCause) {
@@ -81,12 +83,13 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
     async function updateLayout(): Promise<void> {
         // The old page stays on screen while a new font loads.
         const isNewFont = settings.fontFamily !== navigator.layout.settings.fontFamily;
-        if (isNewFont) await loadFontFaces(settings.fontFamily);
+        if (isNewFont) await loadCommonFaces(settings.fontFamily);
         const { layout, locator, pendingCause } = navigator;
         const previous = [{ ...layout.settings, theme: null }, layout.geometry];
         const next = [{ ...settings, theme: null }, getGeometry()];
         // A view that is hidden or detached has no size.
         if (window.innerHeight === 0 || JSON.stringify(previous) === JSON.stringify(next)) return;
+        if (anchor?.locator !== locator) anchor = { locator, pageBreak: navigator.findPageBreak() };
         selection.clear();
         zoom.reset();
         layout.dispose();

@@ -34,10 +34,10 @@ export async function connectReader(page: Page, driver: ReaderDriver): Promise<v
     const connection = connections.get(page) ?? (await openConnection(page));
     connection.driver = null;
     connection.nextDriver = driver;
-    driver.postToPage = (message) => {
+    driver.host.connect((message) => {
         const expression = `dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
         // Rejects if the test has ended.
         connection.session.send('Runtime.evaluate', { expression }).catch(() => undefined);
-    };
+    });
     await driver.waitForLocation('layout', () => page.goto(READER_PAGE_URL));
 }

@@ -30,7 +30,6 @@ export class ReaderDriver {
     readonly errors: unknown[] = [];
     selection: TextSelection | null = null;
     centerTapCount = 0;
-    postToPage: (message: string) => void = () => undefined;
     private props: ReaderHostProps;
 
     constructor(core: Core, content: BookContent, options: ReaderOptions = {}) {
@@ -52,7 +51,7 @@ export class ReaderDriver {
             ...options,
             appearance: { ...createInitialAppearance('light'), ...options.appearance },
         };
-        this.host = createReaderHost(core, this.props, (message) => this.postToPage(message));
+        this.host = createReaderHost(core, this.props);
     }
 
     get location(): ReaderLocation {

@@ -1,5 +1,5 @@
 import type { Presentation } from '@/domain/content';
-import type { SegmentBatch } from '../../protocol/readerProtocol';
+import type { SegmentBatch } from '../../protocol/readerCommands';
 import type { Section } from './section';
 
 // A quoted string, an escape, a parenthesis or a comma.

@@ -1,19 +1,11 @@
+import { hasText, splitAt } from './pageBreaks';
 import type { OffsetRange, SectionText } from './sectionText';
 
-const BLOCK_SELECTOR = 'p, li, dd, pre, blockquote, figure, div';
 const WRAPPER_NAME = 'ink-text';
 const HIDDEN_ATTRIBUTE = 'data-deferred';
 const RESUMED_ATTRIBUTE = 'data-resumed';
 
-function hasText(node: Node): boolean {
-    return /\S/.test(node.textContent!);
-}
-
-/** Returns the node that starts at `offset`, after splitting a text node that spans it. */
-function splitAt(text: SectionText, offset: number): Node {
-    const { node, offset: nodeOffset } = text.findUnit(offset);
-    return node instanceof Text && offset > nodeOffset ? node.splitText(offset - nodeOffset) : node;
-}
+export const HIDDEN_SELECTOR = `[${HIDDEN_ATTRIBUTE}], [${HIDDEN_ATTRIBUTE}] *`;
 
 function hideNode(node: Node): void {
     if (node instanceof Element) {
@@ -30,20 +22,6 @@ function listSiblings(node: Node, direction: 'previousSibling' | 'nextSibling'):
     const siblings: Node[] = [];
     for (let next = node[direction]; next; next = next[direction]) siblings.push(next);
     return siblings;
-}
-
-/**
- * Whether a page that starts at `offset` looks the same without the content before it: it starts
- * inside a paragraph or directly after another, and depends on no list number or table column.
- */
-export function canStartExcerpt(text: SectionText, offset: number): boolean {
-    const { node } = text.findUnit(offset);
-    const block = node.parentElement!.closest(BLOCK_SELECTOR);
-    if (!(node instanceof Text) || !block || node.parentElement!.closest('li, ruby, math'))
-        return false;
-    const previous = block.previousElementSibling;
-    const followsParagraph = previous?.localName === block.localName && hasText(previous);
-    return followsParagraph || /\S/.test(text.text.slice(text.getOffset(block, 0), offset));
 }
 
 /** Hides the content of `root` outside `range`. The text stays the same, and `text` goes stale. */

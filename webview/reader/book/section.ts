@@ -1,6 +1,7 @@
 import type { Segment } from '@/domain/content';
 import type { Locator, LocatorRange } from '@/domain/locator';
 import { hideOutside, revealAll } from './excerpt';
+import { insertColumnBreak } from './pageBreaks';
 import { SectionText, type OffsetRange } from './sectionText';
 
 function createElement(
@@ -75,6 +76,11 @@ export class Section {
 
     get text(): SectionText {
         return (this.cachedText ??= new SectionText(this.body, this.excerpt));
+    }
+
+    insertColumnBreak(offset: number): void {
+        insertColumnBreak(this.text, offset);
+        this.cachedText = null;
     }
 
     /** Hides the content outside `excerpt`, so that a first page is laid out sooner. */

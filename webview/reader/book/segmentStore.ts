@@ -1,6 +1,6 @@
 import type { Segment } from '@/domain/content';
 import { compareLocators, serializeLocator, type Locator } from '@/domain/locator';
-import type { BookOutline, SegmentBatch } from '../../protocol/readerProtocol';
+import type { BookOutline, SegmentBatch } from '../../protocol/readerCommands';
 import { sendToApp } from '../appConnection';
 import { findFirstIndex } from '../binarySearch';
 

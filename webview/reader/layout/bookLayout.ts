@@ -1,9 +1,9 @@
-import type { PageSettings } from '../../protocol/readerProtocol';
+import type { PageSettings } from '../../protocol/readerCommands';
 import type { BookStyles } from '../book/bookStyles';
 import { Section, type ImageLoading } from '../book/section';
 import type { SegmentStore } from '../book/segmentStore';
 import { wrapWideTables } from '../book/wideTables';
-import { loadFontFaces, waitForLayoutFonts } from '../styles/fonts';
+import { loadFacesFor, waitForLayoutFonts } from '../styles/fonts';
 import { measureEnd, placeSection } from './columnLayout';
 import type { PageGeometry } from './pageGeometry';
 import { Pagination } from './pagination';
@@ -50,14 +50,31 @@ export class BookLayout {
     ): Promise<Section> {
         const segment = await this.guard(this.segments.load(index));
         const section = new Section(index, segment, imageLoading);
-        if (!segment.viewport) {
-            await this.guard(loadFontFaces(this.settings.fontFamily, section.body));
-        }
         this.styles.applyTo(section);
         attach(section);
+        const { body, excerpt } = section;
+        const excerptText = excerpt
+            ? section.text.text.slice(excerpt.start, excerpt.end)
+            : undefined;
+        if (!segment.viewport)
+            await this.guard(loadFacesFor(this.settings.fontFamily, body, excerptText));
         await this.guard(waitForLayoutFonts(section.flow));
         if (!segment.viewport && !this.geometry.isVertical) wrapWideTables(section.body);
         return section;
+    }
+
+    /** Like `renderSection`, for a section that is laid out in columns. */
+    renderColumns(
+        index: number,
+        attach: (section: Section) => void,
+        imageLoading?: ImageLoading,
+    ): Promise<Section> {
+        const attachWithBreak = (section: Section): void => {
+            const breakOffset = this.pagination.getBreakOffset(index);
+            if (breakOffset) section.insertColumnBreak(breakOffset);
+            attach(section);
+        };
+        return this.renderSection(index, attachWithBreak, imageLoading);
     }
 
     /** Measures, off screen, the first unmeasured segment of the range. Returns false if none is. */
@@ -71,7 +88,7 @@ export class BookLayout {
             firstColumn = placeSection(section, start, this.geometry);
             this.measureArea.append(section.element);
         };
-        const section = await this.renderSection(index, attach, 'lazy');
+        const section = await this.renderColumns(index, attach, 'lazy');
         this.pagination.setEnd(index, measureEnd(section, firstColumn, this.geometry));
         section.element.remove();
         return true;

@@ -1,5 +1,5 @@
 import { createInitialAppearance } from '@/domain/appearance';
-import type { PageSettings } from '../../protocol/readerProtocol';
+import type { PageSettings } from '../../protocol/readerCommands';
 import { calculateGeometry } from './pageGeometry';
 
 const PRESENTATION = { layout: 'reflowable', direction: 'ltr', writingMode: 'horizontal' } as const;

@@ -1,5 +1,5 @@
 import type { Presentation } from '@/domain/content';
-import type { PageSettings } from '../../protocol/readerProtocol';
+import type { PageSettings } from '../../protocol/readerCommands';
 
 const MARGINS = { narrow: 14, normal: 24, wide: 40 };
 const TABLET_MARGINS = { narrow: 28, normal: 48, wide: 72 };

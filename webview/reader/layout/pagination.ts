@@ -1,4 +1,4 @@
-import type { Locator } from '@/domain/locator';
+import { compareLocators, type Locator } from '@/domain/locator';
 import { countColumns, FLOW_START, type FlowPoint } from './columnLayout';
 import type { PageGeometry } from './pageGeometry';
 
@@ -15,7 +15,18 @@ export interface PageStart {
     readonly offset: number;
 }
 
-type StoredSegment = [column: number, extent: number, margin: number, pageStarts?: PageStart[]];
+/** Where a page must start, so that a change of layout leaves the same word at the top. */
+export interface PageBreak {
+    readonly segmentIndex: number;
+    readonly offset: number;
+}
+
+interface StoredPages {
+    readonly starts?: readonly PageStart[];
+    readonly breakOffset?: number;
+}
+
+type StoredSegment = [column: number, extent: number, margin: number, pages?: StoredPages];
 
 /** Page starts are kept for this many segments on each side of the latest one. */
 const RETAINED_NEIGHBOR_COUNT = 4;
@@ -25,6 +36,7 @@ const RETAINED_NEIGHBOR_COUNT = 4;
  * so pages break as if the whole chapter were laid out at once.
  */
 export class Pagination {
+    private pageBreak: PageBreak | null = null;
     private readonly ends: (FlowPoint | undefined)[] = [];
     private readonly pageStarts = new Map<number, readonly PageStart[]>();
 
@@ -35,16 +47,22 @@ export class Pagination {
     ) {
         (JSON.parse(measurements) as (StoredSegment | null)[]).forEach((stored, index) => {
             if (!stored) return;
-            const [column, extent, margin, pageStarts] = stored;
+            const [column, extent, margin, { starts, breakOffset } = {}] = stored;
             this.ends[index] = { column, extent, margin };
-            if (pageStarts) this.pageStarts.set(index, pageStarts);
+            if (starts) this.pageStarts.set(index, starts);
+            if (breakOffset) this.pageBreak = { segmentIndex: index, offset: breakOffset };
         });
     }
 
     serialize(): string {
-        const segments = this.ends.map((end, index) => {
-            const pageStarts = this.pageStarts.get(index);
-            return end && [end.column, end.extent, end.margin, ...(pageStarts ? [pageStarts] : [])];
+        const segments = this.ends.map((end, index): StoredSegment | undefined => {
+            if (!end) return undefined;
+            const pages = {
+                starts: this.getPageStarts(index),
+                breakOffset: this.getBreakOffset(index),
+            };
+            const point = [end.column, end.extent, end.margin] as const;
+            return pages.starts || pages.breakOffset ? [...point, pages] : [...point];
         });
         return JSON.stringify(segments);
     }
@@ -73,8 +91,7 @@ export class Pagination {
     setEnd(index: number, end: FlowPoint): void {
         const previous = this.ends[index];
         if (previous && (previous.column !== end.column || previous.extent !== end.extent)) {
-            this.ends.fill(undefined, index, this.getFlow(index).lastIndex + 1);
-            this.pageStarts.clear();
+            this.discardFrom(index);
         }
         this.ends[index] = end;
     }
@@ -91,8 +108,29 @@ export class Pagination {
         }
     }
 
-    discardPageStarts(): void {
-        this.pageStarts.clear();
+    getBreakOffset(index: number): number | undefined {
+        return this.pageBreak?.segmentIndex === index ? this.pageBreak.offset : undefined;
+    }
+
+    /** The page at such a break is shown before the pages that precede it are known. */
+    hasUnmeasuredBreak(index: number): boolean {
+        return this.pageBreak?.segmentIndex === index && !this.ends[index];
+    }
+
+    /** Returns NaN if the layout has no page break. */
+    compareWithPageBreak(locator: Locator): number {
+        if (!this.pageBreak) return NaN;
+        const { chapterIndex, offset } = this.segments.starts[this.pageBreak.segmentIndex]!;
+        return compareLocators(locator, { chapterIndex, offset: offset + this.pageBreak.offset });
+    }
+
+    /** Replaces the one break of the layout, unless a page is known to start at `pageBreak`. */
+    setPageBreak(pageBreak: PageBreak | null): void {
+        const pageStarts = pageBreak && this.getPageStarts(pageBreak.segmentIndex);
+        if (pageStarts?.some(({ offset }) => offset === pageBreak?.offset)) return;
+        if (this.pageBreak) this.discardFrom(this.pageBreak.segmentIndex);
+        if (pageBreak) this.discardFrom(pageBreak.segmentIndex);
+        this.pageBreak = pageBreak;
     }
 
     /** Returns the first unmeasured segment of the inclusive range, or null. */
@@ -118,6 +156,11 @@ export class Pagination {
             if (endsFlow) pageCount += this.countPages(end);
         }
         return pageCount;
+    }
+
+    private discardFrom(index: number): void {
+        this.ends.fill(undefined, index, this.getFlow(index).lastIndex + 1);
+        this.pageStarts.clear();
     }
 
     private hasSpreads(): boolean {

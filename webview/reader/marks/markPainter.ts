@@ -1,6 +1,6 @@
 import type { LocatorRange } from '@/domain/locator';
 import { HIGHLIGHT_COLORS } from '@/domain/marks';
-import type { PageHighlight } from '../../protocol/readerProtocol';
+import type { PageHighlight } from '../../protocol/readerCommands';
 import type { Section } from '../book/section';
 import { estimatePageLength } from '../layout/pageGeometry';
 import type { Navigator } from '../navigator';

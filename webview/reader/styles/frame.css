@@ -52,6 +52,7 @@ ink-measure {
     visibility: hidden;
 }
 
+/* Three pages wide. Without the clip, a turn paints about ten pages each way. */
 ink-pages {
     position: absolute;
     inset: 0 -100vw;
@@ -136,7 +137,7 @@ ink-section[data-fixed] ink-book {
     clip-path: inset(var(--ink-top) 0 calc(100% - var(--ink-top) - var(--ink-height)));
 }
 
-[data-zoomed]:root :is(ink-stage, ink-pages, ink-pages > ink-section) {
+[data-zoomed]:root :is(ink-stage, ink-pages) {
     transform-origin: 0 0;
     will-change: auto;
 }

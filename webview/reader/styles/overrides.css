@@ -92,6 +92,12 @@
             break-inside: avoid !important;
         }
 
+        & [data-column-start] {
+            display: block !important;
+            margin-block-start: 0 !important;
+            break-before: column !important;
+        }
+
         & [data-deferred] {
             display: none !important;
         }

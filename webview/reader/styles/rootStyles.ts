@@ -1,5 +1,5 @@
 import { HIGHLIGHT_HEX_COLORS, READER_COLORS } from '@/domain/readerColors';
-import type { PageSettings } from '../../protocol/readerProtocol';
+import type { PageSettings } from '../../protocol/readerCommands';
 import type { PageGeometry } from '../layout/pageGeometry';
 import { getFontStack } from './fonts';
 

@@ -1,5 +1,5 @@
 import type { Locator } from '@/domain/locator';
-import { canStartExcerpt } from '../book/excerpt';
+import { canStartPage } from '../book/pageBreaks';
 import type { Section } from '../book/section';
 import type { BookLayout } from '../layout/bookLayout';
 import {
@@ -23,8 +23,6 @@ export class ColumnSection {
     readonly firstColumn: number;
     /** Moves on when an excerpt is completed. */
     end: FlowPoint;
-    /** The stored page at which the excerpt started. Null if it started with the section. */
-    private excerptStart: PageStart | null = null;
     /** The offset at which a page starts, by its index in the flow, for the pages found so far. */
     private readonly pageStartOffsets = new Map<number, number>();
 
@@ -37,22 +35,27 @@ export class ColumnSection {
         this.end = start;
     }
 
-    /** Limits layout to about the page of `locator`, or up to it if `pageStarts` has none near. */
-    limitToExcerpt(locator: Locator, pageStarts: readonly PageStart[]): void {
+    /**
+     * Limits layout to the page of `locator`. The text before it is laid out too, unless a stored
+     * page start or, in an estimated section, the page break says where a nearer page starts.
+     */
+    limitToExcerpt(locator: Locator, isEstimated: boolean): void {
         const { section } = this;
-        const { settings, geometry } = this.layout;
+        const { settings, geometry, pagination } = this.layout;
         // Hidden rows would change the width of a table's columns.
         if (section.segment.viewport || section.body.querySelector('table')) return;
         const offset = section.toOffset(locator);
+        const pageStarts = pagination.getPageStarts(section.index) ?? [];
         const page = pageStarts.findLast(
-            (page) => page.offset <= offset && canStartExcerpt(section.text, page.offset),
+            (page) => page.offset <= offset && canStartPage(section.text, page.offset),
         );
+        const breakOffset = isEstimated ? pagination.getBreakOffset(section.index) : undefined;
         const length = Math.ceil(EXCERPT_PAGE_COUNT * estimatePageLength(settings, geometry));
-        section.showExcerpt({ start: page?.offset ?? 0, end: offset + length });
+        section.showExcerpt({ start: page?.offset ?? breakOffset ?? 0, end: offset + length });
         if (!page) return;
-        this.excerptStart = page;
-        for (const { pageIndex, offset } of pageStarts) this.pageStartOffsets.set(pageIndex, offset);
         skipColumns(section, page.pageIndex * geometry.columnsPerPage - this.firstColumn);
+        for (const { pageIndex, offset } of pageStarts)
+            this.pageStartOffsets.set(pageIndex, offset);
     }
 
     revealAll(): void {
@@ -61,29 +64,21 @@ export class ColumnSection {
         placeSection(this.section, this.start, this.layout.geometry);
     }
 
-    /** Whether `revealAll` moved the start of the excerpt's first page. */
-    hasShifted(): boolean {
-        const page = this.excerptStart;
-        return page !== null && this.findPageStartOffset(page.pageIndex) !== page.offset;
-    }
-
     measure(): void {
         this.end = measureEnd(this.section, this.firstColumn, this.layout.geometry);
     }
 
-    /** Whether all of the section's part of page `pageIndex` is laid out, as it finally will be. */
-    hasPage(pageIndex: number): boolean {
-        const { excerpt, text } = this.section;
+    /** Whether the excerpt, if there is one, holds all of the page of `locator`. */
+    hasPageOf(locator: Locator): boolean {
+        const { settings, geometry, pagination } = this.layout;
+        const { index, excerpt, text } = this.section;
         if (!excerpt) return true;
-        if (pageIndex < (this.excerptStart?.pageIndex ?? 0)) return false;
-        const { settings, geometry } = this.layout;
-        const endColumn = (pageIndex + 1) * geometry.columnsPerPage;
+        const endsFlow = index === pagination.getFlow(index).lastIndex;
+        if (endsFlow && excerpt.end >= text.text.length) return true;
+        const endColumn = (this.findPageIndex(locator) + 1) * geometry.columnsPerPage;
         const minExtent = MIN_TRAILING_LINE_COUNT * settings.fontSize * settings.lineSpacing;
-        return (
-            excerpt.end >= text.text.length ||
-            this.end.column > endColumn ||
-            (this.end.column === endColumn && this.end.extent >= minExtent)
-        );
+        const { column, extent } = this.end;
+        return column > endColumn || (column === endColumn && extent >= minExtent);
     }
 
     /** Returns the page of `locator`, or the section's last page if no text follows it. */
@@ -97,6 +92,13 @@ export class ColumnSection {
         const lastColumn = Math.max(this.firstColumn, countColumns(this.end) - 1);
         const lastPageIndex = this.toPageIndex(lastColumn);
         return rect ? Math.min(this.getPageIndex(rect), lastPageIndex) : lastPageIndex;
+    }
+
+    /** Returns the last page that starts before `locator`. */
+    findPageIndexBefore(locator: Locator): number {
+        const pageIndex = this.findPageIndex(locator);
+        const startsPage = this.findPageStartOffset(pageIndex) === this.section.toOffset(locator);
+        return startsPage ? pageIndex - 1 : pageIndex;
     }
 
     /** Returns the length of the section's text if none of it is on or after page `pageIndex`. */

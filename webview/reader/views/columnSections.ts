@@ -1,9 +1,12 @@
 import type { Locator } from '@/domain/locator';
 import type { BookLayout } from '../layout/bookLayout';
 import { FLOW_START, type FlowPoint } from '../layout/columnLayout';
-import { waitForLayoutFonts } from '../styles/fonts';
+import { loadFacesFor, waitForLayoutFonts } from '../styles/fonts';
 import { ColumnSection } from './columnSection';
 import type { ViewEvents } from './view';
+
+// Showing a segment first measures the earlier ones of its chapter, up to this many.
+const MAX_BLOCKING_MEASURE_COUNT = 3;
 
 /** The sections of the paged view, each laid out in columns from where the previous one ends. */
 export class ColumnSections {
@@ -26,6 +29,17 @@ export class ColumnSections {
         return this.estimatedStarts.has(index);
     }
 
+    /** Whether segment `index` can render without a long wait for the segments before it. */
+    canLoadQuickly(index: number): boolean {
+        if (this.isEstimated(index)) return true;
+        const { pagination } = this.layout;
+        const unmeasuredIndex = pagination.findUnmeasured(
+            pagination.getFlow(index).firstIndex,
+            index,
+        );
+        return index - (unmeasuredIndex ?? index) <= MAX_BLOCKING_MEASURE_COUNT;
+    }
+
     /** Lets segment `index` render without the segments before it being measured. */
     estimateStart(index: number): void {
         this.estimatedStarts.set(index, FLOW_START);
@@ -38,12 +52,22 @@ export class ColumnSections {
         this.estimatedStarts.clear();
     }
 
+    /** Paginates the chapter of the layout's page break afresh, without it. */
+    async removePageBreak(): Promise<void> {
+        await Promise.all(this.pending.values());
+        this.removeWhere(() => true);
+        this.estimatedStarts.clear();
+        this.layout.pagination.setPageBreak(null);
+    }
+
     /** Returns the section laid out to its end. */
-    async load(index: number): Promise<ColumnSection> {
-        if (!this.pending.has(index)) this.pending.set(index, this.render(index));
-        const columnSection = await this.pending.get(index)!;
-        if (columnSection.section.excerpt) this.pending.set(index, this.complete(columnSection));
-        return this.pending.get(index) ?? columnSection;
+    load(index: number): Promise<ColumnSection> {
+        const rendering = this.pending.get(index) ?? this.render(index);
+        const loading = rendering.then((loaded) =>
+            loaded.section.excerpt ? this.complete(loaded) : loaded,
+        );
+        this.pending.set(index, loading);
+        return loading;
     }
 
     /** Like `load`, but a new section is laid out only around the page of `locator`. */
@@ -78,10 +102,10 @@ export class ColumnSections {
         if (!this.isEstimated(index)) await this.layout.measureUpTo(index);
         const start = this.estimatedStarts.get(index) ?? pagination.getStart(index)!;
         let columnSection!: ColumnSection;
-        await this.layout.renderSection(index, (section) => {
+        await this.layout.renderColumns(index, (section) => {
             columnSection = new ColumnSection(section, start, this.layout);
-            const pageStarts = pagination.getPageStarts(index) ?? [];
-            if (excerptLocator) columnSection.limitToExcerpt(excerptLocator, pageStarts);
+            if (excerptLocator)
+                columnSection.limitToExcerpt(excerptLocator, this.isEstimated(index));
             // Document order is reading order, which selection and screen readers follow.
             const next = this.list().find((other) => other.section.index > index);
             this.container.insertBefore(section.element, next?.section.element ?? null);
@@ -91,12 +115,10 @@ export class ColumnSections {
     }
 
     private async complete(columnSection: ColumnSection): Promise<ColumnSection> {
+        const { body, flow } = columnSection.section;
+        await this.layout.guard(loadFacesFor(this.layout.settings.fontFamily, body));
         columnSection.revealAll();
-        await this.layout.guard(waitForLayoutFonts(columnSection.section.flow));
-        if (columnSection.hasShifted()) {
-            this.layout.pagination.discardPageStarts();
-            this.events.onShift();
-        }
+        await this.layout.guard(waitForLayoutFonts(flow));
         return this.measure(columnSection);
     }
 

@@ -1,22 +1,12 @@
 import type { Locator } from '@/domain/locator';
 import type { Section } from '../book/section';
 import type { BookLayout } from '../layout/bookLayout';
-import { countColumns } from '../layout/columnLayout';
 import { waitForIdle, waitForPaint } from '../layout/idleScheduler';
 import type { ColumnSection } from './columnSection';
 import { ColumnSections } from './columnSections';
+import { loadPage, type Page } from './page';
 import { PageSlider } from './pageSlider';
 import type { TurnStep, View, ViewEvents, ViewPosition } from './view';
-
-// Showing a segment first measures the earlier ones of its chapter, up to this many.
-const MAX_BLOCKING_MEASURE_COUNT = 3;
-
-/** One screen: its index within its flow, and the first and last sections that it shows. */
-interface Page {
-    readonly pageIndex: number;
-    readonly first: ColumnSection;
-    readonly last: ColumnSection;
-}
 
 export class PagedView implements View {
     readonly element = document.createElement('ink-pages');
@@ -39,14 +29,33 @@ export class PagedView implements View {
     async show(locator: Locator): Promise<void> {
         this.isNavigating = true;
         const index = this.layout.segments.findIndex(locator);
+        if (this.layout.pagination.compareWithPageBreak(locator) < 0)
+            await this.sections.removePageBreak();
         await this.sections.discardEstimates();
-        if (!this.canLoadQuickly(index)) this.sections.estimateStart(index);
+        if (
+            !this.sections.canLoadQuickly(index) ||
+            this.layout.pagination.hasUnmeasuredBreak(index)
+        )
+            this.sections.estimateStart(index);
         const anchor = await this.sections.loadExcerpt(index, locator);
-        if (!anchor.section.findRect(locator)) await this.sections.load(index);
+        if (!anchor.hasPageOf(locator)) await this.sections.load(index);
         await this.showPage(anchor, anchor.findPageIndex(locator));
     }
 
+    showsExcerpt(): boolean {
+        return this.findExcerpt() !== undefined;
+    }
+
+    async completeExcerpt(): Promise<void> {
+        const anchor = this.findExcerpt();
+        if (!anchor) return;
+        const pageStart = this.page.findStart();
+        await this.sections.load(anchor.section.index);
+        await this.showPage(anchor, anchor.findPageIndex(pageStart));
+    }
+
     async turn(step: TurnStep): Promise<boolean> {
+        await this.completeExcerpt();
         const { geometry } = this.layout;
         const hasPage = step === 1 ? await this.showNextPage() : await this.showPreviousPage();
         const pageShift = step * geometry.viewport.width * (geometry.isRtl ? -1 : 1);
@@ -57,10 +66,11 @@ export class PagedView implements View {
     getPosition(): ViewPosition {
         const { pageIndex, first, last } = this.page;
         return {
-            visibleRange: { start: this.findPageStart(0), end: this.findPageStart(1) },
+            visibleRange: { start: this.page.findStart(), end: this.page.findEnd() },
             pageIndex: this.sections.isEstimated(first.section.index) ? null : pageIndex,
             isAtEnd:
-                this.endsFlow() && last.section.index === this.layout.segments.starts.length - 1,
+                this.page.endsFlow() &&
+                last.section.index === this.layout.segments.starts.length - 1,
         };
     }
 
@@ -71,19 +81,20 @@ export class PagedView implements View {
         for (const index of new Set([lastIndex, firstIndex, lastIndex + 1, firstIndex - 1])) {
             await this.layout.guard(waitForPaint());
             segments.request(firstIndex - 1, lastIndex + 1);
-            const isStale = this.isNavigating || !this.isAdjacent(index);
+            const isStale =
+                this.isNavigating || this.showsExcerpt() || !this.page.isAdjacent(index);
             if (
                 isStale ||
                 this.canRefine() ||
                 !segments.starts[index] ||
-                !this.canLoadQuickly(index)
+                !this.sections.canLoadQuickly(index)
             )
                 continue;
             await this.sections.load(index);
-            if (!this.isNavigating) this.positionSections();
+            if (!this.isNavigating) this.page.positionSections();
         }
         if (this.isNavigating) return;
-        this.sections.removeWhere((index) => !this.isAdjacent(index));
+        this.sections.removeWhere((index) => !this.page.isAdjacent(index));
         // Finding a page's edges is most of the work of a turn, so the neighbours' are found now.
         const { pageIndex, first, last } = this.page;
         first.findPageStartOffset(pageIndex - 1);
@@ -94,7 +105,12 @@ export class PagedView implements View {
 
     canRefine(): boolean {
         const { index } = this.page.first.section;
-        return this.sections.isEstimated(index) && Boolean(this.layout.pagination.getStart(index));
+        const hasStart = Boolean(this.layout.pagination.getStart(index));
+        return (
+            this.sections.isEstimated(index) &&
+            hasStart &&
+            !this.layout.pagination.hasUnmeasuredBreak(index)
+        );
     }
 
     drag(offsetX: number | null): void {
@@ -105,7 +121,7 @@ export class PagedView implements View {
     private async showNextPage(): Promise<boolean> {
         const { pageIndex, last } = this.page;
         const nextIndex = last.section.index + 1;
-        if (!this.endsFlow()) await this.showPage(last, pageIndex + 1);
+        if (!this.page.endsFlow()) await this.showPage(last, pageIndex + 1);
         else if (!this.layout.segments.starts[nextIndex]) return false;
         else await this.showPage(await this.sections.load(nextIndex), 0);
         return true;
@@ -114,6 +130,10 @@ export class PagedView implements View {
     private async showPreviousPage(): Promise<boolean> {
         const { pageIndex, first } = this.page;
         const previousIndex = first.section.index - 1;
+        if (this.layout.pagination.compareWithPageBreak(this.page.findStart()) === 0) {
+            await this.showPageBeforeBreak();
+            return true;
+        }
         if (pageIndex > 0) {
             await this.showPage(first, pageIndex - 1);
         } else if (previousIndex >= 0) {
@@ -127,91 +147,25 @@ export class PagedView implements View {
         return pageIndex > 0 || previousIndex >= 0;
     }
 
-    /** Shows page `pageIndex` of the flow of `anchor`, a section on or next to that page. */
+    /** The page before a break is short, so the chapter is paginated without the break. */
+    private async showPageBeforeBreak(): Promise<void> {
+        const { index } = this.page.first.section;
+        const breakLocator = this.page.findStart();
+        this.isNavigating = true;
+        await this.layout.measureUpTo(index);
+        await this.sections.removePageBreak();
+        const anchor = await this.sections.load(index);
+        await this.showPage(anchor, anchor.findPageIndexBefore(breakLocator));
+    }
+
     private async showPage(anchor: ColumnSection, pageIndex: number): Promise<void> {
         this.isNavigating = true;
-        const { columnsPerPage } = this.layout.geometry;
-        const { firstIndex, lastIndex } = this.layout.pagination.getFlow(anchor.section.index);
-        const startColumn = pageIndex * columnsPerPage;
-        const endColumn = startColumn + columnsPerPage;
-        if (!anchor.hasPage(pageIndex)) await this.sections.load(anchor.section.index);
-        const shown = [anchor];
-        while (
-            shown[0]!.section.index > firstIndex &&
-            countColumns(shown[0]!.start) > startColumn
-        ) {
-            shown.unshift(await this.sections.load(shown[0]!.section.index - 1));
-        }
-        while (shown.at(-1)!.section.index < lastIndex && shown.at(-1)!.end.column < endColumn) {
-            shown.push(await this.sections.load(shown.at(-1)!.section.index + 1));
-        }
-        this.page = {
-            pageIndex,
-            first: shown.find(({ end }) => countColumns(end) > startColumn) ?? shown.at(-1)!,
-            last: shown.filter(({ firstColumn }) => firstColumn < endColumn).at(-1) ?? shown[0]!,
-        };
+        this.page = await loadPage(this.layout, this.sections, anchor, pageIndex);
         this.isNavigating = false;
-        this.positionSections();
+        this.page.positionSections();
     }
 
-    /** Moves each section to its distance from the current page, with adjacent flows alongside. */
-    private positionSections(): void {
-        const { geometry, pagination } = this.layout;
-        const { firstIndex, lastIndex } = pagination.getFlow(this.page.first.section.index);
-        const rendered = this.sections.list();
-        const flowEnd = rendered.find(({ section }) => section.index === lastIndex)?.end;
-        for (const { section, firstColumn, end } of rendered) {
-            let flowPageOffset = 0;
-            if (section.index < firstIndex) flowPageOffset = -pagination.countPages(end);
-            if (section.index > lastIndex)
-                flowPageOffset = flowEnd ? pagination.countPages(flowEnd) : Infinity;
-            const pageOffset = flowPageOffset - this.page.pageIndex;
-            const distance =
-                (pageOffset * geometry.columnsPerPage + firstColumn) * geometry.columnPitch;
-            // Books hide headings far to the left, where a distant section would put them on screen.
-            const isNear = distance <= 2 * geometry.columnsPerPage * geometry.columnPitch;
-            const isShown = isNear && this.isAdjacent(section.index);
-            const x = geometry.isRtl ? -distance : distance;
-            const translation = geometry.isVertical ? `0, ${distance}px` : `${x}px, 0`;
-            // The stylesheet keeps a section without a transform off screen.
-            section.element.style.transform = isShown ? `translate(${translation})` : '';
-        }
-    }
-
-    /** Whether segment `index` can render without a long wait for the segments before it. */
-    private canLoadQuickly(index: number): boolean {
-        if (this.sections.isEstimated(index)) return true;
-        const { pagination } = this.layout;
-        const unmeasuredIndex = pagination.findUnmeasured(
-            pagination.getFlow(index).firstIndex,
-            index,
-        );
-        return index - (unmeasuredIndex ?? index) <= MAX_BLOCKING_MEASURE_COUNT;
-    }
-
-    private isAdjacent(index: number): boolean {
-        return (
-            index >= this.page.first.section.index - 1 && index <= this.page.last.section.index + 1
-        );
-    }
-
-    private endsFlow(): boolean {
-        const { pagination } = this.layout;
-        const { section, end } = this.page.last;
-        const isLastSection = section.index === pagination.getFlow(section.index).lastIndex;
-        return isLastSection && this.page.pageIndex >= pagination.countPages(end) - 1;
-    }
-
-    /** Returns where the current page starts, or with a `pageOffset` of 1 where it ends. */
-    private findPageStart(pageOffset: 0 | 1): Locator {
-        const { pageIndex, first, last } = this.page;
-        if (pageIndex + pageOffset === 0) return first.section.toLocator(0);
-        for (const columnSection of this.sections.list()) {
-            const { section } = columnSection;
-            if (section.index < first.section.index || section.index > last.section.index) continue;
-            const offset = columnSection.findPageStartOffset(pageIndex + pageOffset);
-            if (offset < section.text.text.length) return section.toLocator(offset);
-        }
-        return last.section.toLocator(last.section.text.text.length);
+    private findExcerpt(): ColumnSection | undefined {
+        return [this.page.first, this.page.last].find(({ section }) => section.excerpt);
     }
 }

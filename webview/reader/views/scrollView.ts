@@ -92,6 +92,12 @@ export class ScrollView implements View {
         });
     }
 
+    showsExcerpt(): boolean {
+        return false;
+    }
+
+    async completeExcerpt(): Promise<void> {}
+
     canRefine(): boolean {
         return false;
     }

@@ -17,13 +17,11 @@ export interface ViewEvents {
     onSectionsChange(changedSection?: Section): void;
     /** The layout's `pagination` has more to store. */
     onMeasure(): void;
-    /** A page shown from outdated measurements has moved, and may lack the reading position. */
-    onShift(): void;
     /** The user scrolled, and the scrolling has settled. */
     onScroll(): void;
 }
 
-/** Shows one layout of the book. The caller awaits each `show` and `turn` before the next. */
+/** Shows one layout of the book. The caller awaits each `show`, `turn` and `completeExcerpt` before the next. */
 export interface View {
     readonly element: HTMLElement;
     /** The sections in the document, in reading order. */
@@ -32,6 +30,9 @@ export interface View {
     /** Resolves to false if there is no page in that direction. */
     turn(step: TurnStep): Promise<boolean>;
     getPosition(): ViewPosition;
+    /** Whether only the page on screen is laid out, and `completeExcerpt` has yet to do the rest. */
+    showsExcerpt(): boolean;
+    completeExcerpt(): Promise<void>;
     /** Renders the sections that the next turns need, and removes distant ones. */
     prefetch(): Promise<void>;
     /** Whether the page on screen was estimated, and `show` can now replace it with the exact one. */

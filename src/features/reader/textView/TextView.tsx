@@ -14,8 +14,9 @@ interface ReaderPageProps extends TextViewProps {
 function ReaderPage({ ref, onCrash, ...props }: ReaderPageProps) {
     const { core, services } = useRuntime();
     const pageRef = useRef<LocalPageHandle>(null);
-    const [host] = useState(() => createReaderHost(core, props, (message) => pageRef.current?.postMessage(message)));
+    const [host] = useState(() => createReaderHost(core, props));
 
+    useEffect(() => host.connect((message) => pageRef.current?.postMessage(message)), [host]);
     useEffect(() => host.setProps(props));
     useImperativeHandle(ref, () => ({ ...host, focus: () => pageRef.current?.focus() }), [host]);
 

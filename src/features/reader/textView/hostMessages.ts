@@ -1,4 +1,4 @@
-import type { AppMessage, BookOutline, PageSettings } from '@webview/protocol/readerProtocol';
+import type { AppMessage, BookOutline, PageSettings } from '@webview/protocol/readerCommands';
 import type { Book } from '@/domain/book';
 import type { TextViewProps } from '../bookView';
 

@@ -1,5 +1,5 @@
 import { createTestCore } from '@dev/testing/testCore';
-import type { AppMessage, OpenMessage } from '@webview/protocol/readerProtocol';
+import type { AppMessage, OpenMessage } from '@webview/protocol/readerCommands';
 import { RESOURCE_URL_PREFIX } from '@/domain/content';
 import { ReaderDriver, type ReaderOptions } from '../../../../e2e/pages/reader/readerDriver';
 import { storeTestBook } from '../../../../e2e/pages/reader/testContent';
@@ -28,7 +28,7 @@ async function connectHost(options?: ReaderOptions) {
     const core = await createTestCore();
     const driver = new ReaderDriver(core, await storeTestBook(core, BOOK), options);
     const messages: AppMessage[] = [];
-    driver.postToPage = (message) => messages.push(JSON.parse(message) as AppMessage);
+    driver.host.connect((message) => messages.push(JSON.parse(message) as AppMessage));
     driver.host.receiveMessage('{"type":"ready"}');
     await driver.waitUntil(() => messages.length > 0);
     return { driver, messages, openMessage: messages.shift() as OpenMessage };

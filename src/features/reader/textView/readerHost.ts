@@ -1,8 +1,5 @@
-import {
-    createPageMessageSchema,
-    type AppMessage,
-    type PageMessage,
-} from '@webview/protocol/readerProtocol';
+import type { AppMessage } from '@webview/protocol/readerCommands';
+import { pageMessageSchema, type PageMessage } from '@webview/protocol/readerEvents';
 import type { Core } from '@/core/core';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
 import { MAX_SEGMENT_LENGTH } from '@/domain/content';
@@ -14,6 +11,8 @@ import { createSegmentLoader } from './segmentLoader';
 
 /** The app's side of one load of the reader page. */
 export interface ReaderHost extends Omit<TextViewHandle, 'focus'> {
+    /** Call this before the page starts. It receives what `postMessage` is given. */
+    connect(postMessage: (message: string) => void): void;
     /** Opens the book in the page, unless the page's `ready` message already has. */
     handleLoad(): void;
     receiveMessage(message: string): void;
@@ -22,8 +21,6 @@ export interface ReaderHost extends Omit<TextViewHandle, 'focus'> {
     /** The reading position, at which a new host reopens the book after a crash. */
     getLocator(): Locator;
 }
-
-const pageMessageSchema = createPageMessageSchema();
 
 function listNearbyHighlights(
     highlights: readonly PaintedHighlight[],
@@ -38,13 +35,14 @@ function listNearbyHighlights(
 }
 
 /** Starts to read the first segment at once, while the page is still loading. */
-export function createReaderHost(core: Core, initialProps: ReaderHostProps, postToPage: (message: string) => void): ReaderHost {
+export function createReaderHost(core: Core, initialProps: ReaderHostProps): ReaderHost {
     const { contentId } = initialProps.content;
     const loadSegments = createSegmentLoader(core, contentId);
     // Keeps batches in order, since a batch omits the stylesheets that an earlier one holds.
     const enqueue = createSerialQueue();
     let props = initialProps;
     let locator = props.initialLocator;
+    let postToPage: ((message: string) => void) | undefined;
     let opening: Promise<void> | undefined;
     let isOpen = false;
     /** The props that the page has been sent. Null until it shows its first page. */
@@ -64,7 +62,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps, post
     }
 
     function send(message: AppMessage): void {
-        if (isOpen) postToPage(JSON.stringify(message));
+        if (isOpen) postToPage?.(JSON.stringify(message));
     }
 
     function sendUpdates(previousProps: ReaderHostProps): void {
@@ -133,6 +131,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps, post
     }
 
     return {
+        connect: (postMessage) => void (postToPage = postMessage),
         handleLoad: openOnce,
         receiveMessage: (message) => void parseAndHandleMessage(message).catch(reportError),
         setProps(nextProps) {

@@ -1,4 +1,4 @@
-import type { SegmentBatch } from '@webview/protocol/readerProtocol';
+import type { SegmentBatch } from '@webview/protocol/readerCommands';
 import type { Core } from '@/core/core';
 import { findSegment } from '@/database/segmentRepository';
 import { listStylesheets } from '@/database/stylesheetRepository';
