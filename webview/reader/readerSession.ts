@@ -10,7 +10,6 @@ import { PageZoom } from './input/pageZoom';
 import { SelectionTracker } from './input/selectionTracker';
 import { handleTap } from './input/taps';
 import { BookLayout } from './layout/bookLayout';
-import { waitForPaint } from './layout/idleScheduler';
 import { calculateGeometry, createLayoutKey } from './layout/pageGeometry';
 import type { PageBreak } from './layout/pagination';
 import { MarkPainter } from './marks/markPainter';
@@ -63,9 +62,6 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
             onMove(moveCause) {
                 if (moveCause !== 'layout') zoom.reset();
-                // The page that a turn reaches is already registered, so the turn need not wait.
-                if (moveCause !== 'turn') painter.registerNearbyHighlights();
-                else runTask(waitForPaint().then(() => painter.registerNearbyHighlights()));
                 selection.report();
             },
             onMeasure() {

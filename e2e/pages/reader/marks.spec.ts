@@ -37,6 +37,52 @@ test('overlapping highlights each paint their own words', async ({ page, openRea
     expect(await readPaintedTexts(page, 'blue')).toEqual(['salt along']);
 });
 
+for (const layout of ['paged', 'scroll'] as const) {
+    test(`a highlight covers its words across paragraphs and segments in the ${layout} layout`, async ({
+        page,
+        openReader,
+    }) => {
+        const book = {
+            chapters: [['<p>One tide.</p>\n<p>Two <i>roads</i></p>\n', '<p>Three lanterns.</p>\n']],
+            css: 'p { margin: 2em 0 }',
+        };
+        const range = {
+            start: findTextRange(book, 0, 'tide').start,
+            end: findTextRange(book, 0, 'Three').end,
+        };
+
+        await openReader(book, {
+            appearance: { layout },
+            highlights: [createHighlight('salt', { range })],
+        });
+
+        await expect
+            .poll(() => readPaintedTexts(page, 'yellow'))
+            .toEqual(['tide.\nTwo roads', 'Three']);
+    });
+}
+
+test('a highlight follows its words through a change of font', async ({ page, openReader }) => {
+    const reader = await openReader(SHORT_BOOK, { highlights: [createHighlight('salt along')] });
+
+    await reader.changeAppearance({ fontSize: 30, fontFamily: 'inter' });
+
+    expect(await readPaintedTexts(page, 'yellow')).toEqual(['salt along']);
+});
+
+test('a highlight in a table that pans is painted with its text', async ({ page, openReader }) => {
+    const book = {
+        chapters: [[`<table><tr>${'<td>lanterns</td>'.repeat(20)}<td>salt</td></tr></table>`]],
+    };
+    const range = findTextRange(book, 0, 'salt');
+
+    await openReader(book, { highlights: [createHighlight('salt', { range })] });
+
+    expect(await page.evaluate(() => [...CSS.highlights.get('yellow')!].map(String))).toEqual([
+        'salt',
+    ]);
+});
+
 test('a deleted highlight is no longer painted', async ({ page, openReader }) => {
     const reader = await openReader(SHORT_BOOK, { highlights: [createHighlight('salt')] });
 

@@ -25,8 +25,34 @@ export const READ_VISIBLE_TEXT = `(() => {
     return text;
 })()`;
 
-/** Returns a script that evaluates to the text of each range of the highlight layer `name`. */
+/** Returns a script that evaluates to each run of text that the shapes of `color` cover. */
+function createShapeScript(color: string): string {
+    return `[...document.querySelectorAll('ink-stage path[data-color="${color}"]')].flatMap((path) => {
+        const origin = path.ownerSVGElement.getBoundingClientRect();
+        const walker = document.createTreeWalker(path.closest('ink-section'), NodeFilter.SHOW_TEXT);
+        const range = new Range();
+        let text = '';
+        while (walker.nextNode()) {
+            for (const match of walker.currentNode.data.matchAll(/./gsu)) {
+                range.setStart(walker.currentNode, match.index);
+                range.setEnd(walker.currentNode, match.index + match[0].length);
+                const { x, y, width, height } = range.getBoundingClientRect();
+                const center = new DOMPoint(x + width / 2 - origin.x, y + height / 2 - origin.y);
+                if (width > 0) text += path.isPointInFill(center) ? match[0] : '|';
+                else if (/\\s/.test(match[0])) text += match[0];
+            }
+        }
+        return text.split('|').map((run) => run.trim()).filter(Boolean);
+    })`;
+}
+
+/** Returns a script that evaluates to the texts painted in `name`: a colour, `match` or `spoken`. */
 export function createHighlightScript(name: string): string {
+    return `${createShapeScript(name)}.concat(${createRangeScript(name)})`;
+}
+
+/** Returns a script that evaluates to the text of each range of the CSS highlight `name`. */
+function createRangeScript(name: string): string {
     return `[...CSS.highlights.get('${name}')].map((range) => {
         const fragment = range.cloneContents();
         fragment.querySelectorAll('rt').forEach((annotation) => annotation.remove());

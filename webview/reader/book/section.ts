@@ -40,7 +40,7 @@ export class Section {
     /** Takes the space that earlier segments fill on this segment's first page. */
     readonly spacer = createElement('ink-spacer', {});
     readonly endMarker = createElement('ink-end', {});
-    readonly noteLayer = createElement('ink-notes', {});
+    readonly markLayer = createElement('ink-marks', {});
     /** The only part of the text that is laid out. Null if all of it is. */
     excerpt: OffsetRange | null = null;
     private cachedText: SectionText | null = null;
@@ -69,7 +69,7 @@ export class Section {
             createElement('html', segment.htmlAttributes, this.body),
         );
         this.flow = createElement('ink-flow', {}, this.spacer, book, this.endMarker);
-        this.element = createElement('ink-section', {}, this.flow, this.noteLayer);
+        this.element = createElement('ink-section', {}, this.flow, this.markLayer);
         this.element.toggleAttribute('data-fixed', segment.viewport !== null);
         this.element.toggleAttribute('data-chapter-start', segment.startOffset === 0);
     }

@@ -42,6 +42,20 @@ export class SectionText {
         return range;
     }
 
+    /** Returns the rendered text between two offsets, as one range for each text node. */
+    listTextRanges(fromOffset: number, toOffset: number): Range[] {
+        const ranges: Range[] = [];
+        const endOffset = Math.min(toOffset, this.renderedRange.end);
+        for (let offset = Math.max(fromOffset, this.renderedRange.start); offset < endOffset;) {
+            const index = this.findUnitIndex(offset);
+            const nextOffset = Math.min(endOffset, this.units[index + 1]?.offset ?? endOffset);
+            if (this.units[index]!.node instanceof Text)
+                ranges.push(this.createRange(offset, nextOffset));
+            offset = nextOffset;
+        }
+        return ranges;
+    }
+
     /** Returns the offset of a DOM position. One outside `root` gives the nearer end of the text. */
     getOffset(node: Node, nodeOffset: number): number {
         this.probe.setStart(node, nodeOffset);

@@ -1,15 +1,16 @@
-import type { LocatorRange } from '@/domain/locator';
+import { compareLocators, type LocatorRange } from '@/domain/locator';
 import { HIGHLIGHT_COLORS } from '@/domain/marks';
 import type { PageHighlight } from '../../protocol/readerCommands';
 import type { Section } from '../book/section';
-import { estimatePageLength } from '../layout/pageGeometry';
+import { findWideTable } from '../book/wideTables';
 import type { Navigator } from '../navigator';
+import { createNoteIndicator, drawShapes, listRects } from './highlightShapes';
 
 type TransientName = 'spoken' | 'match';
 
-interface PaintedRange {
+interface PaintedHighlight {
     readonly highlight: PageHighlight;
-    readonly range: Range;
+    readonly textRanges: readonly Range[];
 }
 
 // Reaches into the space between lines, and over the note indicator.
@@ -21,12 +22,24 @@ function registerHighlight(name: string): Highlight {
     return highlight;
 }
 
-/** Paints marks with the CSS Custom Highlight API, which changes neither the DOM nor the layout. */
+function isInWideTable(range: Range): boolean {
+    return findWideTable(range.startContainer.parentElement) !== null;
+}
+
+function countCharacters({ textRanges }: PaintedHighlight): number {
+    return textRanges.join('').length;
+}
+
+/**
+ * Paints marks without changing the layout. The user's highlights are shapes over the text, because
+ * Chromium repaints every range of the CSS Custom Highlight API on each frame of a drag. That API
+ * paints the spoken sentence, the search match, and highlights in tables that pan.
+ */
 export class MarkPainter {
     private readonly layers = new Map(
         [...HIGHLIGHT_COLORS, 'spoken', 'match'].map((name) => [name, registerHighlight(name)]),
     );
-    private readonly paintedSections = new Map<Section, PaintedRange[]>();
+    private readonly paintedSections = new Map<Section, PaintedHighlight[]>();
     private readonly transientRanges = new Map<TransientName, LocatorRange | null>();
     private highlights: readonly PageHighlight[] = [];
 
@@ -58,31 +71,6 @@ export class MarkPainter {
             if (!this.paintedSections.has(section)) this.paint(section);
         }
         for (const [name, range] of this.transientRanges) this.setTransientRange(name, range);
-        this.registerNearbyHighlights();
-    }
-
-    /**
-     * Hands the browser only the highlights within a page of the screen, because each turn makes it
-     * repaint all that it has. Scrolling repaints none, so the scroll layout registers them all.
-     */
-    registerNearbyHighlights(): void {
-        const { position, layout } = this.getNavigator();
-        if (!position) return;
-        const { settings, geometry } = layout;
-        const reach =
-            settings.layout === 'paged' ? estimatePageLength(settings, geometry) : Infinity;
-        for (const [section, paintedRanges] of this.paintedSections) {
-            const startOffset = section.toOffset(position.visibleRange.start) - reach;
-            const endOffset = section.toOffset(position.visibleRange.end) + reach;
-            for (const { highlight, range } of paintedRanges) {
-                const isNearby =
-                    section.toOffset(highlight.range.end) > startOffset &&
-                    section.toOffset(highlight.range.start) < endOffset;
-                const layer = this.layers.get(highlight.color)!;
-                if (isNearby && !layer.has(range)) layer.add(range);
-                if (!isNearby && layer.has(range)) layer.delete(range);
-            }
-        }
     }
 
     /** Returns the shortest highlight at a point, so that one inside another can be reached. */
@@ -92,52 +80,42 @@ export class MarkPainter {
             Math.abs(y - rect.y - rect.height / 2) <= rect.height / 2 + HIT_SLOP;
         const [hit] = [...this.paintedSections.values()]
             .flat()
-            .filter(({ range }) => listTextRects(range).some(containsPoint))
-            .sort(
-                (first, second) => first.range.toString().length - second.range.toString().length,
-            );
-        return hit ? { id: hit.highlight.id, rects: listTextRects(hit.range) } : null;
+            .filter(({ textRanges }) => listRects(textRanges).some(containsPoint))
+            .sort((first, second) => countCharacters(first) - countCharacters(second));
+        return hit ? { id: hit.highlight.id, rects: listRects(hit.textRanges) } : null;
     }
 
     private paint(section: Section): void {
         const painted = this.highlights.flatMap((highlight) => {
-            const range = section.createRange(highlight.range);
-            return range ? [{ highlight, range }] : [];
+            const { start, end } = highlight.range;
+            const textRanges = section.text.listTextRanges(
+                section.toOffset(start),
+                section.toOffset(end),
+            );
+            return textRanges.length > 0 ? [{ highlight, textRanges }] : [];
         });
-        const endingNotes = painted.filter(
-            ({ highlight: { hasNote, range } }) =>
-                hasNote &&
-                section.toLocator(section.toOffset(range.end)).offset === range.end.offset,
-        );
-        section.noteLayer.replaceChildren(
-            ...endingNotes.flatMap(({ range }) => createNoteIndicator(section, range) ?? []),
-        );
         this.paintedSections.set(section, painted);
+        if (painted.length === 0) return section.markLayer.replaceChildren();
+
+        const shapes = painted.map(({ highlight: { color }, textRanges }) => {
+            for (const range of textRanges.filter(isInWideTable))
+                this.layers.get(color)!.add(range);
+            return { color, textRanges: textRanges.filter((range) => !isInWideTable(range)) };
+        });
+        const sectionEnd = section.toLocator(section.text.text.length);
+        const indicators = painted
+            .filter(
+                ({ highlight: { hasNote, range } }) =>
+                    hasNote && compareLocators(range.end, sectionEnd) <= 0,
+            )
+            .flatMap(({ textRanges }) => createNoteIndicator(section, textRanges) ?? []);
+        section.markLayer.replaceChildren(drawShapes(section, shapes), ...indicators);
     }
 
     private erase(section: Section): void {
-        for (const { highlight, range } of this.paintedSections.get(section) ?? []) {
-            this.layers.get(highlight.color)!.delete(range);
+        for (const { highlight, textRanges } of this.paintedSections.get(section) ?? []) {
+            for (const range of textRanges) this.layers.get(highlight.color)!.delete(range);
         }
         this.paintedSections.delete(section);
     }
-}
-
-function listTextRects(range: Range): DOMRect[] {
-    return [...range.getClientRects()].filter((rect) => rect.width > 0);
-}
-
-/** Returns a badge for the corner at which `range` ends. */
-function createNoteIndicator(section: Section, range: Range): HTMLElement | null {
-    const rect = listTextRects(range).at(-1);
-    if (!rect) return null;
-    const origin = section.element.getBoundingClientRect();
-    const { direction, writingMode } = getComputedStyle(range.endContainer.parentElement!);
-    const x = direction === 'rtl' ? rect.left : rect.right;
-    const y = writingMode === 'horizontal-tb' ? rect.top : rect.bottom;
-    // Rectangles include the zoom of a fixed-layout page.
-    const scale = origin.width / section.element.offsetWidth || 1;
-    const indicator = document.createElement('ink-note');
-    indicator.style.cssText = `left: ${(x - origin.left) / scale}px; top: ${(y - origin.top) / scale}px`;
-    return indicator;
 }

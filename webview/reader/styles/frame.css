@@ -157,6 +157,7 @@ ink-scroller > ink-section {
     position: relative;
     inline-size: var(--ink-width);
     margin-inline: auto;
+    isolation: isolate;
 }
 
 /* Not a formatting context, so that margins collapse between two segments of a chapter. */
@@ -199,11 +200,24 @@ ink-scroller ink-wide-table {
     overflow-x: auto;
 }
 
-ink-notes,
-ink-note {
+ink-marks,
+ink-marks > * {
     position: absolute;
     top: 0;
     left: 0;
+    pointer-events: none;
+}
+
+/* Blending leaves the text's colour as it is, and shows over any background of the book's. */
+ink-marks > svg {
+    width: 1px;
+    height: 1px;
+    overflow: visible;
+    mix-blend-mode: multiply;
+}
+
+[data-dark]:root ink-section:not([data-fixed]) > ink-marks > svg {
+    mix-blend-mode: lighten;
 }
 
 ink-note {

@@ -21,7 +21,8 @@ export function applyTheme(theme: PageSettings['theme']): void {
     // Hexadecimal alpha values that keep text above 4.5:1 on each theme.
     const alpha = isDark ? '4D' : '99';
     const highlightRules = Object.entries(HIGHLIGHT_HEX_COLORS).map(
-        ([name, color]) => `::highlight(${name}) { background-color: ${color}${alpha} }`,
+        ([name, color]) => `::highlight(${name}) { background-color: ${color}${alpha} }
+            path[data-color='${name}'] { fill: ${color}${alpha} }`,
     );
     // Browsers differ in how highlight pseudo-elements inherit variables, so these use none.
     markStyle.textContent = `${highlightRules.join('')}
