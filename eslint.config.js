@@ -33,8 +33,8 @@ const UI_IMPORTS = {
     message: 'src/database imports no React and no feature.',
 };
 const APP_IMPORTS = {
-    regex: '^(react|expo|@/(?!domain/))',
-    message: 'Web view pages may import only src/domain from the app.',
+    regex: '^(react|expo|@/(?!domain/|utils/))',
+    message: 'Web view pages may import only src/domain and src/utils from the app.',
 };
 const PHONE_IMPORTS = [DEV_IMPORTS, PAGE_IMPORTS, ICON_BARREL_IMPORTS];
 

@@ -63,6 +63,21 @@ test('acceptance 8: a wrong PIN is refused', async ({ page }) => {
     await expect(computer.getByText('Drop files here')).toBeHidden();
 });
 
+test('a file that the phone rejects shows why, and no Retry', async ({ page }) => {
+    const { computer, pin, submitPin } = await openTransferScreen(page);
+    await submitPin(pin);
+    await expect(computer.getByText('Drop files here')).toBeVisible();
+
+    await computer.locator('input[type=file]').setInputFiles({
+        name: 'setup.exe',
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from('MZ\0\0\0\0'),
+    });
+
+    await expect(computer.getByRole('status')).toContainText('Format not supported');
+    await expect(getButton(computer, 'Retry')).toBeHidden();
+});
+
 test('closes the server when the screen is left', async ({ page }) => {
     const { computer } = await openTransferScreen(page);
     const url = computer.url();

@@ -1,4 +1,5 @@
 import { compareLocators, type Locator, type LocatorRange } from '@/domain/locator';
+import { createSerialQueue } from '@/utils/serialQueue';
 import type { PageLocation } from '../protocol/readerEvents';
 import { sendToApp } from './appConnection';
 import { canStartPage } from './book/pageBreaks';
@@ -6,7 +7,7 @@ import type { BookLayout } from './layout/bookLayout';
 import { markBusy, waitForPaint } from './layout/idleScheduler';
 import { countPagesInIdleTime } from './layout/pageCounter';
 import type { PageBreak } from './layout/pagination';
-import { runTask, TaskQueue } from './tasks';
+import { runTask } from './tasks';
 import { PagedView } from './views/pagedView';
 import { ScrollView } from './views/scrollView';
 import type { TurnStep, View, ViewEvents, ViewPosition } from './views/view';
@@ -22,7 +23,7 @@ export class Navigator {
     position: ViewPosition | null = null;
     /** A move that waits for its chapter to convert or for its page to render. */
     pendingCause: PageLocation['cause'] | null = null;
-    private readonly queue = new TaskQueue();
+    private readonly enqueue = createSerialQueue();
     private isCounting = false;
 
     constructor(
@@ -92,7 +93,7 @@ export class Navigator {
     }
 
     private schedule(move: () => Promise<void>): void {
-        runTask(this.queue.add(() => this.layout.guard(Promise.resolve()).then(move)));
+        runTask(this.enqueue(() => this.layout.guard(Promise.resolve()).then(move)));
     }
 
     private finishTurn(): void {

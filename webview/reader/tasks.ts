@@ -7,14 +7,3 @@ export function runTask(task: Promise<unknown>): void {
         if (!(error instanceof LayoutDisposedError)) reportError(error);
     });
 }
-
-/** Runs tasks one at a time. A failure reaches that task's caller and does not block the next. */
-export class TaskQueue {
-    private lastTask: Promise<unknown> = Promise.resolve();
-
-    add(task: () => Promise<void>): Promise<void> {
-        const result = this.lastTask.then(task, task);
-        this.lastTask = result;
-        return result;
-    }
-}

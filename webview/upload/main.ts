@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@/utils/serialQueue';
 import type { UploadStatus } from '../protocol/upload';
 import { checkPin, RequestError, sendFile, waitForImport } from './uploadClient';
 
@@ -12,8 +13,8 @@ const pinInput = getElement<HTMLInputElement>('#pin');
 const dropZone = getElement<HTMLElement>('#drop-zone');
 const fileInput = getElement<HTMLInputElement>('#file-input');
 
+const enqueue = createSerialQueue();
 let acceptedPin: string | null = null;
-let sendQueue: Promise<unknown> = Promise.resolve();
 
 function setAcceptedPin(pin: string | null, errorMessage = ''): void {
     acceptedPin = pin;
@@ -49,6 +50,8 @@ function uploadFile(file: File, row: HTMLElement): void {
                     ? `Sending… ${Math.floor(fraction * 100)}%`
                     : 'Adding to your library…'),
         );
+        // The phone has rejected the complete file, so sending it again would change nothing.
+        if (receivedSize === file.size) getElement<HTMLElement>('button', row).hidden = true;
     }
 
     function showFailure(error: unknown): void {
@@ -60,14 +63,12 @@ function uploadFile(file: File, row: HTMLElement): void {
     }
 
     showState('waiting', 'Waiting');
-    sendQueue = sendQueue
-        .then(async () => {
-            const pin = acceptedPin;
-            if (pin === null) return showState('failed', 'Enter the PIN, then retry.');
-            const status = await sendFile(pin, file, showStatus);
-            waitForImport(pin, status).then(showStatus, showFailure);
-        })
-        .catch(showFailure);
+    enqueue(async () => {
+        const pin = acceptedPin;
+        if (pin === null) return showState('failed', 'Enter the PIN, then retry.');
+        const status = await sendFile(pin, file, showStatus);
+        waitForImport(pin, status).then(showStatus, showFailure);
+    }).catch(showFailure);
 }
 
 function addFiles(files: FileList | null | undefined): void {

@@ -1,6 +1,7 @@
 import type { Locator } from '@/domain/locator';
+import { createSerialQueue } from '@/utils/serialQueue';
 import { findFirstLocator, type Section } from '../book/section';
-import { runTask, TaskQueue } from '../tasks';
+import { runTask } from '../tasks';
 import type { BookLayout } from '../layout/bookLayout';
 import { fitFixedPage } from '../layout/columnLayout';
 import { markBusy } from '../layout/idleScheduler';
@@ -15,7 +16,7 @@ const BUFFER_SCREEN_COUNT = 6;
  */
 export class ScrollView implements View {
     readonly element = document.createElement('ink-scroller');
-    private readonly queue = new TaskQueue();
+    private readonly enqueue = createSerialQueue();
     private sections: Section[] = [];
     private settleTimer: number | null = null;
     private isTouching = false;
@@ -39,7 +40,7 @@ export class ScrollView implements View {
     }
 
     show(locator: Locator): Promise<void> {
-        return this.queue.add(async () => {
+        return this.enqueue(async () => {
             const index = this.layout.segments.findIndex(locator);
             let section = this.sections.find((candidate) => candidate.index === index);
             if (!section) {
@@ -81,7 +82,7 @@ export class ScrollView implements View {
     }
 
     prefetch(): Promise<void> {
-        return this.queue.add(async () => {
+        return this.enqueue(async () => {
             const bufferSize = BUFFER_SCREEN_COUNT * this.getScreenSize();
             await this.extendEnd(bufferSize);
             while (this.isStill() && this.sections[0]!.index > 0) {
