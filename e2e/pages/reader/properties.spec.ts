@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import fc from 'fast-check';
 import { IMAGE_CHARACTER } from '@/domain/content';
+import { compareLocators } from '@/domain/locator';
 import { createHighlightScript, removeWhiteSpace } from './pageScripts';
 import { test } from './readerFixture';
 import { getChapterText, getRangeText, TEST_IMAGE, type TestBook } from './testContent';
@@ -39,6 +40,10 @@ const block = fc.oneof(
 const segment = fc.array(block, { minLength: 1, maxLength: 8 }).map((blocks) => blocks.join(''));
 const chapter = fc.array(segment, { minLength: 3, maxLength: 5 });
 
+function toCharacters(text: string): string {
+    return removeWhiteSpace(text).replaceAll(IMAGE_CHARACTER, '');
+}
+
 const LAYOUTS = [
     { name: 'one column', width: 390, presentation: {} },
     { name: 'two columns', width: 1000, presentation: {} },
@@ -65,8 +70,6 @@ for (const [layoutIndex, { name, width, presentation }] of LAYOUTS.entries()) {
                 const reader = await openReader(book, {
                     appearance: { fontSize, alignment: 'justify' },
                 });
-                const toCharacters = (text: string) =>
-                    removeWhiteSpace(text).replaceAll(IMAGE_CHARACTER, '');
 
                 let shownText = '';
                 for (let location = reader.location; ; location = await reader.turnPage()) {
@@ -84,6 +87,61 @@ for (const [layoutIndex, { name, width, presentation }] of LAYOUTS.entries()) {
         await fc.assert(property, { seed: SEED + layoutIndex, numRuns: 2, endOnFailure: true });
     });
 }
+
+const action = fc.oneof(
+    fc.constantFrom('next' as const, 'previous' as const).map((direction) => ({ direction })),
+    fc.record({ fontStep: fc.integer({ min: 1, max: 11 }) }),
+    fc.record({ chapterIndex: fc.nat(1), offset: fc.nat(6000) }),
+);
+
+test('turns skip no text between jumps and changes of font', async ({
+    page,
+    openReader,
+    readVisibleText,
+}) => {
+    await page.setViewportSize({ width: 390, height: 700 });
+    const actions = fc.array(action, { minLength: 30, maxLength: 30 });
+    const property = fc.asyncProperty(
+        fc.tuple(chapter, chapter),
+        actions,
+        async (chapters, steps) => {
+            const book: TestBook = { chapters, resources: TEST_IMAGE.resources };
+            const reader = await openReader(book);
+            let fontSize = 18;
+
+            for (const step of steps) {
+                const { visibleRange: previous, isAtEnd } = reader.location;
+                const isAtStart = previous.start.chapterIndex === 0 && previous.start.offset === 0;
+                if ('fontStep' in step) {
+                    fontSize = 12 + ((fontSize + step.fontStep) % 12);
+                    await reader.changeAppearance({ fontSize });
+                } else if ('offset' in step) {
+                    await reader.goTo(step);
+                } else if (step.direction === 'next' && !isAtEnd) {
+                    const { start } = (await reader.turnPage()).visibleRange;
+                    const expectedStart =
+                        start.chapterIndex > previous.end.chapterIndex
+                            ? { ...start, offset: 0 }
+                            : previous.end;
+                    expect(start).toEqual(expectedStart);
+                } else if (step.direction === 'previous' && !isAtStart) {
+                    const { start, end } = (await reader.turnPage('previous')).visibleRange;
+                    expect(compareLocators(start, previous.start)).toBeLessThan(0);
+                    expect(end.offset).toBeGreaterThanOrEqual(previous.start.offset);
+                }
+                await expect(async () => {
+                    const expectedText = getRangeText(book, reader.location.visibleRange);
+                    expect(await readVisibleText()).toBe(toCharacters(expectedText));
+                }).toPass({ intervals: [10], timeout: 2000 });
+            }
+        },
+    );
+    await fc.assert(property, {
+        seed: SEED,
+        numRuns: 3,
+        endOnFailure: true,
+    });
+});
 
 test('a locator range maps to a DOM range and back exactly', async ({ page, openReader }) => {
     const book = {
