@@ -73,8 +73,11 @@ export async function turnPages(page: Page, pageCount: number): Promise<void> {
 
 /** Shows the bars and presses one of their buttons. */
 export async function pressBarButton(page: Page, name: string): Promise<void> {
+    const button = page.getByRole('button', { name, exact: true });
+    // Bars that are still sliding away have the same button.
+    await expect(button).toHaveCount(0);
     await getFooter(page).click();
-    await page.getByRole('button', { name, exact: true }).click();
+    await button.click();
 }
 
 export async function closeBook(page: Page): Promise<void> {
