@@ -18,7 +18,8 @@ export function createMemoryPressureReporter(): (textLength: number) => void {
         if (!IS_CHROMIUM || unreportedLength < REPORT_INTERVAL) return;
         unreportedLength = 0;
         try {
-            new ArrayBuffer(PRESSURE_SIZE);
+            // Released at once, or it would raise the threshold of the next collection.
+            new ArrayBuffer(PRESSURE_SIZE).transfer?.(0);
         } catch {
             // V8 collects garbage before it refuses an allocation, which serves as well.
         }
