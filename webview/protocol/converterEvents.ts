@@ -85,7 +85,8 @@ export const inspectionSchema = z.discriminatedUnion('kind', [
         kind: z.literal('book'),
         format: z.enum(BOOK_FORMATS),
         metadata: bookMetadataSchema,
-        hasCover: z.boolean(),
+        /** The thumbnail, a JPEG. */
+        coverBase64: z.string().nullable(),
         isCoverDamaged: z.boolean(),
     }),
     z.object({

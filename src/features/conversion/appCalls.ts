@@ -21,7 +21,7 @@ function isFileInDirectory(path: string, directory: string): boolean {
 function isJobOutput(path: string, job: ConverterJob): boolean {
     switch (job.kind) {
         case 'inspect':
-            return path === job.coverPath;
+            return false;
         case 'convert':
             return isFileInDirectory(path, job.resourceDirectory);
         case 'extract':

@@ -227,11 +227,26 @@ test.each(['books/a.epub', 'resources/a/../../books/a.epub'])(
 test('a full disk is reported as such, whatever the parser makes of it', async () => {
     const { core, converter, receiveCommand, sendEvent, callApp } = await createTestContext();
     core.files.writeBase64 = () => Promise.reject(new Error('ENOSPC'));
+    const result = converter.convertBook(convertRequest);
+    await receiveCommand();
+
+    await callApp({
+        name: 'writeFile',
+        file: { path: 'resources/a/0.jpg', base64: '', append: false },
+    });
+    sendEvent({ type: 'failure', code: 'fileDamaged', message: '' });
+
+    await expect(result).rejects.toMatchObject({ code: 'storageFull' });
+});
+
+test('an inspection fails if its cover does not fit on the disk', async () => {
+    const { core, converter, receiveCommand, sendEvent } = await createTestContext();
+    core.files.writeBase64 = () => Promise.reject(new Error('ENOSPC'));
     const result = converter.inspectFile(inspectRequest);
     await receiveCommand();
 
-    await callApp({ name: 'writeFile', file: { path: 'covers/a.jpg', base64: '', append: false } });
-    sendEvent({ type: 'failure', code: 'fileDamaged', message: '' });
+    const cover = { coverBase64: 'AA==', isCoverDamaged: false };
+    sendEvent({ type: 'success', value: { kind: 'book', format: 'epub', metadata: {}, ...cover } });
 
     await expect(result).rejects.toMatchObject({ code: 'storageFull' });
 });

@@ -21,6 +21,11 @@ export interface HostedConverter extends Converter {
 
 type JobHooks = Pick<JobRun, 'onProgress' | 'storeBatch' | 'afterBatch'>;
 
+function toAppError(error: unknown): AppError {
+    if (error instanceof AppError) return error;
+    return new AppError(getErrorCode(error, 'conversionFailed'), String(error));
+}
+
 export function createConverter(core: Core, services: ArchiveServices): HostedConverter {
     const mount = createPageMount(core);
     const queue = createJobQueue();
@@ -44,9 +49,14 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
             return result;
         } catch (error) {
             if (signal?.aborted) throw createCancelledError();
-            if (error instanceof AppError) throw error;
-            throw new AppError(getErrorCode(error, 'conversionFailed'), String(error));
+            throw toAppError(error);
         }
+    }
+
+    function writeCover(path: string, base64: string): Promise<void> {
+        return core.files.writeBase64(path, base64).catch((error: unknown) => {
+            throw toAppError(error);
+        });
     }
 
     function runShortJob(
@@ -60,10 +70,13 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
     return {
         host: mount,
         async inspectFile(request) {
-            const { coverPath } = request;
-            return inspectionSchema.parse(
-                await runShortJob(request, { kind: 'inspect', coverPath }),
+            const inspection = inspectionSchema.parse(
+                await runShortJob(request, { kind: 'inspect' }),
             );
+            if (inspection.kind === 'archive') return inspection;
+            const { coverBase64, ...details } = inspection;
+            if (coverBase64) await writeCover(request.coverPath, coverBase64);
+            return { ...details, hasCover: Boolean(coverBase64) };
         },
         convertBook(request) {
             const { format, contentId, onProgress, afterChapters, signal } = request;

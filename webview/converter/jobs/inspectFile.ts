@@ -1,8 +1,7 @@
-import type { InputFile, JobOfKind } from '@webview/protocol/converterCommands';
+import type { InputFile } from '@webview/protocol/converterCommands';
 import type { Inspection } from '@webview/protocol/converterEvents';
 import { isArchiveFormat } from '@/domain/formats';
 import type { BookMetadata } from '@/domain/metadata';
-import { callApp } from '../appClient';
 import { detectFormat } from '../detection/detectFormat';
 import { openStoredFile } from '../files/storedFile';
 import { createCoverThumbnail } from '../resources/coverThumbnail';
@@ -34,20 +33,15 @@ function cleanMetadata(metadata: BookMetadata): BookMetadata {
 }
 
 /** A damaged cover does not stop the book being read. */
-async function writeCover(
+async function readCover(
     book: SourceBook,
-    path: string,
-): Promise<{ hasCover: boolean; isCoverDamaged: boolean }> {
+): Promise<{ coverBase64: string | null; isCoverDamaged: boolean }> {
     const cover = await book.loadCover?.().catch(() => new Blob());
-    const base64 = await createCoverThumbnail(cover);
-    if (base64) await callApp({ name: 'writeFile', file: { path, base64, append: false } });
-    return { hasCover: Boolean(base64), isCoverDamaged: Boolean(cover) && !base64 };
+    const coverBase64 = await createCoverThumbnail(cover);
+    return { coverBase64, isCoverDamaged: Boolean(cover) && !coverBase64 };
 }
 
-export async function inspectFile(
-    input: InputFile,
-    { coverPath }: JobOfKind<'inspect'>,
-): Promise<Inspection> {
+export async function inspectFile(input: InputFile): Promise<Inspection> {
     const source = createOpenFile(await openStoredFile(input));
     let isKeptOpen = false;
     try {
@@ -63,7 +57,7 @@ export async function inspectFile(
         isKeptOpen = true;
         await keepBookOpen(openedBook);
         const { book } = openedBook;
-        const coverState = await writeCover(book, coverPath);
+        const coverState = await readCover(book);
         return { kind: 'book', format, metadata: cleanMetadata(book.metadata), ...coverState };
     } finally {
         if (!isKeptOpen) await source.close();
