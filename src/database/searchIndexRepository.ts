@@ -61,6 +61,7 @@ export async function appendIndexEntries(
 export async function clearSearchIndex(executor: SqlExecutor): Promise<void> {
     await executor.run(`INSERT INTO search_index (search_index) VALUES ('delete-all')`);
     await executor.run('DELETE FROM search_progress');
+    await executor.run('DELETE FROM word_lists');
 }
 
 /** FTS5 applies `maxChunkId` only after it has found a hit beyond it, which can be many books away. */

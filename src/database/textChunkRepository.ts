@@ -51,6 +51,20 @@ export async function listTextChunks(
     return rows.map(toTextChunk);
 }
 
+/** Returns those of `chunkNos` that exist, in reading order. */
+export function listChunkTexts(
+    executor: SqlExecutor,
+    contentId: string,
+    chunkNos: readonly number[],
+): Promise<Pick<TextChunk, 'chapterIndex' | 'startOffset' | 'text'>[]> {
+    return executor.selectAll(
+        `SELECT chapterIndex, startOffset, text FROM text_chunks
+         WHERE id IN (SELECT ${BOOK_NUMBER_SQL} * ${CHUNK_ID_STRIDE} + value FROM json_each(?) WHERE value >= 0)
+         ORDER BY id`,
+        [contentId, JSON.stringify(chunkNos)],
+    );
+}
+
 /** Returns the last chunk that starts at or before `locator`, which can be in an earlier chapter. */
 export async function findTextChunk(
     executor: SqlExecutor,

@@ -1,6 +1,7 @@
 import { content001Tables } from './content001Tables';
 import { content002Search } from './content002Search';
 import { content003PageCounts } from './content003PageCounts';
+import { content004WordLists } from './content004WordLists';
 import { library001Tables } from './library001Tables';
 import { library002Listing } from './library002Listing';
 import { library003Import } from './library003Import';
@@ -13,4 +14,9 @@ export const LIBRARY_MIGRATIONS = [
     library003Import,
     library004Sync,
 ];
-export const CONTENT_MIGRATIONS = [content001Tables, content002Search, content003PageCounts];
+export const CONTENT_MIGRATIONS = [
+    content001Tables,
+    content002Search,
+    content003PageCounts,
+    content004WordLists,
+];

@@ -11,9 +11,11 @@ import {
     findIndexProgress,
 } from '@/database/searchIndexRepository';
 import { listTextChunks } from '@/database/textChunkRepository';
+import { saveWordList } from '@/database/wordListRepository';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { appendOverlap, toIndexText } from './indexText';
+import { createWordListBuilder, type WordListBuilder } from './wordList';
 
 /** About 32 KB of text: the longest that the reader can wait for the content database. */
 const CHUNKS_PER_BATCH = 16;
@@ -32,6 +34,7 @@ export interface SearchIndexer {
 function indexNextBatch(
     { contentDatabase }: Core,
     contentId: string,
+    wordListBuilder: WordListBuilder,
 ): Promise<'unavailable' | 'partial' | 'complete'> {
     return contentDatabase.runTransaction(async (transaction) => {
         const progress = await findIndexProgress(transaction, contentId);
@@ -52,14 +55,21 @@ function indexNextBatch(
             );
         });
         if (bodies.length > 0) await appendIndexEntries(transaction, progress, bodies);
+        bodies.forEach((body, index) =>
+            wordListBuilder.addChunk(progress.indexedChunkCount + index, body),
+        );
         return chunks.length > CHUNKS_PER_BATCH ? 'partial' : 'complete';
     });
 }
 
-async function indexBook(core: Core, contentId: string): Promise<void> {
-    let state = await indexNextBatch(core, contentId);
-    while (state === 'partial') state = await indexNextBatch(core, contentId);
-    if (state === 'complete') await markContentIndexed(core.libraryDatabase, contentId);
+export async function indexBook(core: Core, contentId: string): Promise<void> {
+    const wordListBuilder = createWordListBuilder();
+    let state = await indexNextBatch(core, contentId, wordListBuilder);
+    while (state === 'partial') state = await indexNextBatch(core, contentId, wordListBuilder);
+    if (state === 'unavailable') return;
+    const wordList = wordListBuilder.build();
+    if (wordList) await saveWordList(core.contentDatabase, contentId, wordList);
+    await markContentIndexed(core.libraryDatabase, contentId);
 }
 
 export function createSearchIndexer(core: Core): SearchIndexer {

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { addTestBookWithText } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
+import { indexBook } from '@/features/search/searchIndexer';
 import { createMatchSnippet, searchBook } from './searchBook';
 
 async function searchChapters(chapterTexts: string[], query: string, maxMatchCount?: number) {
@@ -59,10 +61,7 @@ test('reads only the chapters that textCache lacks', async () => {
 
     const matches = await searchBook(core, contentId, 'heron', { textCache });
 
-    expect(matches.map(({ chapterText }) => chapterText)).toEqual([
-        'A cached heron.',
-        'One heron.',
-    ]);
+    expect(matches.map(({ passage }) => passage.text)).toEqual(['A cached heron.', 'One heron.']);
     expect(textCache).toHaveLength(2);
 });
 
@@ -76,4 +75,66 @@ test('gives a match its surrounding words as a snippet', async () => {
     expect(matches.map(createMatchSnippet)).toEqual([
         { before: 'The grey ', match: 'heron', after: ' stood still.' },
     ]);
+});
+
+describe('with a word list', () => {
+    const FILLER = 'The tide went out over the salt flats. '.repeat(25);
+    const RARE_WORDS = [
+        'Héron',
+        'be\u00ADloved🥰',
+        'LOVED',
+        'didn’t',
+        'Straße',
+        '1,914',
+        'ΟΔΟΣ',
+        '吾輩は猫',
+        'ﬁne',
+        'cafe\u0301',
+        'İzmir',
+        '한글',
+    ];
+    const sentences = fc.array(fc.constantFrom(...RARE_WORDS), { minLength: 1, maxLength: 3 });
+    const chapterTexts = [1, 2].map((seed) =>
+        fc
+            .sample(sentences, { seed, numRuns: 12 })
+            .map((words) => `${FILLER.repeat(20)}${words.join(' ')}. `)
+            .join(''),
+    );
+
+    async function createBooks() {
+        const core = await createTestCore();
+        const plainBook = await addTestBookWithText(core, chapterTexts);
+        const indexedBook = await addTestBookWithText(core, chapterTexts);
+        await indexBook(core, indexedBook.contentId);
+        return { core, plainId: plainBook.contentId, indexedId: indexedBook.contentId };
+    }
+
+    test('finds the same matches and snippets as without', async () => {
+        const { core, plainId, indexedId } = await createBooks();
+        async function listResults(contentId: string, query: string) {
+            const matches = await searchBook(core, contentId, query, { maxMatchCount: 50 });
+            return matches.map((match) => [match.range, createMatchSnippet(match)]);
+        }
+        const query = fc
+            .tuple(sentences, fc.nat(12), fc.integer({ min: 2, max: 20 }))
+            .map(([words, start, length]) =>
+                [...`flats. ${words.join(' ')}. The`].slice(start, start + length).join(''),
+            );
+
+        const property = fc.asyncProperty(query, async (text) => {
+            expect(await listResults(indexedId, text)).toEqual(await listResults(plainId, text));
+        });
+
+        await fc.assert(property, { seed: 1, numRuns: 300 });
+    });
+
+    test('reads no whole chapter for a rare word', async () => {
+        const { core, indexedId } = await createBooks();
+        const textCache: string[] = [];
+
+        const matches = await searchBook(core, indexedId, 'eron', { textCache });
+
+        expect(matches).not.toEqual([]);
+        expect(textCache).toEqual([]);
+    });
 });
