@@ -1,5 +1,5 @@
-import type { AppMessage } from '@webview/protocol/readerCommands';
-import { pageMessageSchema, type PageMessage } from '@webview/protocol/readerEvents';
+import type { AppMessage, SegmentBatch } from '@webview/protocol/readerCommands';
+import { pageMessageSchema, type PageCounts, type PageMessage } from '@webview/protocol/readerEvents';
 import type { Core } from '@/core/core';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
 import { MAX_SEGMENT_LENGTH } from '@/domain/content';
@@ -43,19 +43,13 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
     let props = initialProps;
     let locator = props.initialLocator;
     let postToPage: ((message: string) => void) | undefined;
+    let isPageReady = false;
+    let openingData: Promise<[SegmentBatch, PageCounts[]]> | undefined;
     let opening: Promise<void> | undefined;
     let isOpen = false;
     /** The props that the page has been sent. Null until it shows its first page. */
     let sentProps: ReaderHostProps | null = null;
     let openedProps = props;
-
-    const hasSegment = Boolean(props.content.chapters[locator.chapterIndex]?.segmentOffsets.length);
-    const openingData = Promise.all([
-        loadSegments(hasSegment ? [locator] : []),
-        listPageCounts(core.contentDatabase, contentId),
-    ]);
-    // `openOnce` reports the rejection.
-    openingData.catch(() => undefined);
 
     function reportError(error: unknown): void {
         props.onError(error);
@@ -70,8 +64,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         sentProps = props;
     }
 
-    async function open(): Promise<void> {
-        const [batch, pageCounts] = await openingData;
+    function open(batch: SegmentBatch, pageCounts: PageCounts[]): void {
         // The other highlights follow the first page, so that their number does not delay it.
         const highlights = listNearbyHighlights(props.highlights, locator);
         openedProps = { ...props, highlights, searchMatch: null, spokenRange: null };
@@ -89,14 +82,29 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         });
     }
 
-    function openOnce(): void {
-        opening ??= open().catch(reportError);
+    /** Reads the first segment once its chapter is converted, and sends it once the page is ready. */
+    function advanceOpening(): void {
+        const { chapters, isComplete } = props.content;
+        const chapter = chapters[locator.chapterIndex];
+        if (!openingData && (chapter || isComplete)) {
+            openingData = Promise.all([
+                loadSegments(chapter?.segmentOffsets.length ? [locator] : []),
+                listPageCounts(core.contentDatabase, contentId),
+            ]);
+            openingData.catch(reportError);
+        }
+        if (isPageReady) opening ??= openingData?.then((data) => open(...data), () => undefined);
+    }
+
+    function handlePageReady(): void {
+        isPageReady = true;
+        advanceOpening();
     }
 
     async function handleMessage(message: PageMessage): Promise<void> {
         switch (message.type) {
             case 'ready':
-                return openOnce();
+                return handlePageReady();
             case 'segmentRequest':
                 return enqueue(async () =>
                     send({ type: 'segments', batch: await loadSegments(message.locators) }),
@@ -130,14 +138,16 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         await handleMessage(pageMessageSchema.parse(JSON.parse(message)));
     }
 
+    advanceOpening();
     return {
         connect: (postMessage) => void (postToPage = postMessage),
-        handleLoad: openOnce,
+        handleLoad: handlePageReady,
         receiveMessage: (message) => void parseAndHandleMessage(message).catch(reportError),
         setProps(nextProps) {
             props = nextProps;
             if (sentProps) return sendUpdates(sentProps);
-            // The first page may be waiting for its chapter to convert.
+            advanceOpening();
+            // A jump before the first page may be waiting for its chapter to convert.
             if (isOpen && props.content !== openedProps.content) {
                 openedProps = { ...openedProps, content: props.content };
                 send({ type: 'outline', outline: toOutline(props) });
@@ -146,6 +156,7 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
         getLocator: () => locator,
         goTo(target) {
             locator = target;
+            advanceOpening();
             send({ type: 'goTo', locator });
         },
         turnPage: (direction) => send({ type: 'turnPage', direction }),
