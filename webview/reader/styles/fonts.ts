@@ -40,7 +40,7 @@ async function loadFaces(
 
 /** Loads the Latin faces that most pages use. */
 export function loadCommonFaces(fontFamily: FontFamily): Promise<void> {
-    return loadFaces(fontFamily, { normal: 'a', italic: 'a' });
+    return loadFaces(fontFamily, { normal: 'a', italic: 'a', bold: 'a' });
 }
 
 /**

@@ -1,5 +1,9 @@
 import type { AppMessage, SegmentBatch } from '@webview/protocol/readerCommands';
-import { pageMessageSchema, type PageCounts, type PageMessage } from '@webview/protocol/readerEvents';
+import {
+    pageMessageSchema,
+    type PageCounts,
+    type PageMessage,
+} from '@webview/protocol/readerEvents';
 import type { Core } from '@/core/core';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
 import { MAX_SEGMENT_LENGTH } from '@/domain/content';
@@ -93,7 +97,11 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
             ]);
             openingData.catch(reportError);
         }
-        if (isPageReady) opening ??= openingData?.then((data) => open(...data), () => undefined);
+        if (isPageReady)
+            opening ??= openingData?.then(
+                (data) => open(...data),
+                () => undefined,
+            );
     }
 
     function handlePageReady(): void {
