@@ -1,16 +1,19 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import { operateControl, type TestFile } from './app';
 
 /** Presses Files in the open Import sheet and picks `files`. */
-export async function pickFiles(page: Page, files: readonly TestFile[]): Promise<void> {
+export async function openFileChooser(page: Page): Promise<FileChooser> {
     const chooser = page.waitForEvent('filechooser');
     await page
         .getByRole('dialog', { name: 'Add books' })
         .getByRole('button', { name: 'Files', exact: true })
         .click();
-    await (
-        await chooser
-    ).setFiles(
+    return chooser;
+}
+
+export async function pickFiles(page: Page, files: readonly TestFile[]): Promise<void> {
+    const chooser = await openFileChooser(page);
+    await chooser.setFiles(
         files.map(({ name, bytes }) => ({ name, mimeType: '', buffer: Buffer.from(bytes) })),
     );
 }
