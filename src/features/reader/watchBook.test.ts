@@ -1,6 +1,7 @@
 import { addTestBook, addTestBookWithText, addTestContent } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
 import type { Core } from '@/core/core';
+import { removeConvertedOutput } from '@/core/removeContent';
 import { findBook, updateBookDetails } from '@/database/bookRepository';
 import { markBookOpened, watchBook, type BookSnapshot } from './watchBook';
 
@@ -22,7 +23,29 @@ test('reports the content once it has converted', async () => {
         addTestContent(core, book.contentId, ['One.']),
     ]);
 
-    expect([first.content, next.content?.chapters.length]).toEqual([null, 1]);
+    expect([first.content?.chapters.length, next.content?.chapters.length]).toEqual([0, 1]);
+});
+
+test('reports no content for a comic until its pages are counted', async () => {
+    const core = await createTestCore();
+    const book = await addTestBook(core, { format: 'cbz' });
+
+    const { first } = await startWatching(core, book.id);
+
+    expect(first.content).toBeNull();
+});
+
+test('counts a restart when converted chapters are discarded', async () => {
+    const core = await createTestCore();
+    const book = await addTestBookWithText(core, ['One.']);
+    const { waitForSnapshot } = await startWatching(core, book.id);
+
+    const [next] = await Promise.all([
+        waitForSnapshot(),
+        removeConvertedOutput(core, book.contentId),
+    ]);
+
+    expect(next.restartCount).toBe(1);
 });
 
 test('keeps the same content object when only the book changes', async () => {

@@ -5,14 +5,22 @@ import { findContent } from '@/database/contentRepository';
 import type { Appearance } from '@/domain/appearance';
 import type { Book } from '@/domain/book';
 import type { BookContent } from '@/domain/content';
+import { isPageFormat } from '@/domain/formats';
+import { CONVERTER_VERSION } from '@/features/conversion/converterVersion';
 import type { Unsubscribe } from '@/utils/emitter';
 
 export interface BookSnapshot {
     /** Null once the book is deleted. Its position is not kept current. */
     readonly book: Book | null;
     readonly content: BookContent | null;
+    /** How often converted chapters were discarded, because their conversion started again. */
+    readonly restartCount: number;
     /** Null until the book is first opened. */
     readonly appearance: Appearance | null;
+}
+
+function countChapters(content: BookContent | null): number {
+    return content?.chapters.length ?? 0;
 }
 
 function isSameContent(first: BookContent | null, second: BookContent | null): boolean {
@@ -20,11 +28,29 @@ function isSameContent(first: BookContent | null, second: BookContent | null): b
         first?.contentId === second?.contentId &&
         first?.converterVersion === second?.converterVersion &&
         first?.isComplete === second?.isComplete &&
-        first?.chapters.length === second?.chapters.length
+        first?.chapterCount === second?.chapterCount &&
+        countChapters(first) === countChapters(second)
     );
 }
 
-async function loadSnapshot(core: Core, bookId: string): Promise<BookSnapshot> {
+/** Lets the reader page load while the file is parsed. The page formats need their page count. */
+function createUnconvertedContent({ contentId, format }: Book): BookContent | null {
+    if (contentId === null || isPageFormat(format)) return null;
+    return {
+        contentId,
+        converterVersion: CONVERTER_VERSION,
+        isComplete: false,
+        presentation: { layout: 'reflowable', direction: 'ltr', writingMode: 'horizontal' },
+        chapterCount: 0,
+        chapters: [],
+        toc: [],
+    };
+}
+
+async function loadSnapshot(
+    core: Core,
+    bookId: string,
+): Promise<Omit<BookSnapshot, 'restartCount'>> {
     const bookPromise = findBook(core.libraryDatabase, bookId);
     const [book, appearance, content] = await Promise.all([
         bookPromise,
@@ -33,7 +59,7 @@ async function loadSnapshot(core: Core, bookId: string): Promise<BookSnapshot> {
             foundBook?.contentId ? findContent(core.contentDatabase, foundBook.contentId) : null,
         ),
     ]);
-    return { book, appearance, content };
+    return { book, appearance, content: content ?? (book && createUnconvertedContent(book)) };
 }
 
 /**
@@ -47,6 +73,7 @@ export function watchBook(
     onError: (error: unknown) => void,
 ): Unsubscribe {
     let content: BookContent | null = null;
+    let restartCount = 0;
     let isLoading = false;
     let isStale = false;
     let isStopped = false;
@@ -59,8 +86,9 @@ export function watchBook(
             while (isStale && !isStopped) {
                 isStale = false;
                 const snapshot = await loadSnapshot(core, bookId);
+                if (countChapters(snapshot.content) < countChapters(content)) restartCount += 1;
                 if (!isSameContent(content, snapshot.content)) content = snapshot.content;
-                if (!isStopped) onSnapshot({ ...snapshot, content });
+                if (!isStopped) onSnapshot({ ...snapshot, content, restartCount });
             }
         } catch (error) {
             if (!isStopped) onError(error);

@@ -25,7 +25,7 @@ function createEmptyBatch(): ContentBatch {
     return { files: [], stylesheets: [], segments: [], chunks: [], chapters: [] };
 }
 
-/** Stores `header` at once, so that the reader page loads while the first chapter converts. */
+/** Stores `header` at once, so that a book of pages opens while its first chapter converts. */
 export async function startBatchWriter(header: ContentHeader): Promise<BatchWriter> {
     let batch: ContentBatch = { ...createEmptyBatch(), header };
     let batchSize = 0;

@@ -45,7 +45,7 @@ export async function createCoverThumbnail(
     canvas.width = width;
     // The first page of a scrolling comic is a long strip, of which the top is kept.
     canvas.height = Math.min(height, MAX_THUMBNAIL_HEIGHT);
-    const context = canvas.getContext('2d', { willReadFrequently: true });
+    const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
     if (!context) return null;
 
     context.fillStyle = 'white';

@@ -22,7 +22,7 @@ export function ReaderScreen({ route }: RootScreenProps<'Reader'>) {
         return <Box flex={1} backgroundColor="background" />;
     }
 
-    const { book, content, appearance } = snapshot;
+    const { book, content, appearance, restartCount } = snapshot;
     if (!book) return <DeletedBook />;
     if (book.status === 'missing') return <MissingBook book={book} />;
     if (book.status === 'failed') return <FailedBook book={book} />;
@@ -33,7 +33,7 @@ export function ReaderScreen({ route }: RootScreenProps<'Reader'>) {
     return (
         <ThemedReader
             // A replaced or reconverted file opens afresh, at the position that was carried over.
-            key={`${content.contentId}:${content.converterVersion}`}
+            key={`${content.contentId}:${content.converterVersion}:${restartCount}`}
             book={book}
             content={content}
             storedAppearance={appearance}

@@ -52,6 +52,20 @@ test('does not open the book again when the page finishes loading', async () => 
     expect(messages).toMatchObject([{ type: 'segments' }]);
 });
 
+test('opens a converting book once its chapter exists, with the segment', async () => {
+    const core = await createTestCore();
+    const content = await storeTestBook(core, BOOK);
+    const driver = new ReaderDriver(core, { ...content, isComplete: false, chapters: [] });
+    const messages: AppMessage[] = [];
+    driver.host.connect((message) => messages.push(JSON.parse(message) as AppMessage));
+    driver.host.handleLoad();
+
+    driver.update({ content });
+
+    await driver.waitUntil(() => messages.length > 0);
+    expect(messages).toMatchObject([{ type: 'open', batch: { segments: [{ chapterIndex: 0 }] } }]);
+});
+
 test('sends a stylesheet once', async () => {
     const { driver, messages } = await connectHost();
 

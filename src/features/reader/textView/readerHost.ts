@@ -95,13 +95,10 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
                 loadSegments(chapter?.segmentOffsets.length ? [locator] : []),
                 listPageCounts(core.contentDatabase, contentId),
             ]);
-            openingData.catch(reportError);
+            // `opening` reports the rejection.
+            openingData.catch(() => undefined);
         }
-        if (isPageReady)
-            opening ??= openingData?.then(
-                (data) => open(...data),
-                () => undefined,
-            );
+        if (isPageReady) opening ??= openingData?.then((data) => open(...data)).catch(reportError);
     }
 
     function handlePageReady(): void {
