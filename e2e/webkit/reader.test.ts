@@ -122,6 +122,37 @@ test('paints a highlight', async () => {
     assert.deepEqual(await session.evaluate(createHighlightScript('green')), ['c0s0p1']);
 });
 
+test('gives shapes over vertical text a horizontal box, without which they are not painted', async () => {
+    const book = { ...createProseBook([1]), presentation: { writingMode: 'vertical' } } as const;
+    const range = findTextRange(book, 0, 'c0s0p0');
+
+    await openReader(book, {
+        appearance: { layout: 'scroll' },
+        highlights: [{ id: 'a', range, color: 'green', hasNote: false }],
+    });
+
+    const writingMode = await session.evaluate(
+        "getComputedStyle(document.querySelector('ink-marks > svg')).writingMode",
+    );
+    assert.equal(writingMode, 'horizontal-tb');
+});
+
+test('gives a match after a page break an inline parent, without which it is not painted', async () => {
+    const words = Array.from({ length: 600 }, (_, index) => `w${index}x`);
+    const reader = await openReader({ chapters: [[`<p>${words.join(' ')}</p>`]] });
+    const { locator } = await reader.turnPage();
+    reader.update({
+        searchMatch: { start: locator, end: { ...locator, offset: locator.offset + 4 } },
+    });
+
+    await reader.changeAppearance({ fontSize: 23 });
+
+    const parentDisplay = await session.evaluate(
+        "getComputedStyle([...CSS.highlights.get('match')][0].startContainer.parentElement).display",
+    );
+    assert.equal(parentDisplay, 'inline');
+});
+
 test('loads the regular and italic faces from files', async () => {
     await openReader({ chapters: [['<p>Salt <i>road</i></p>']] });
 

@@ -118,8 +118,9 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
                     segments.setOutline(message.outline);
                     return navigator.refresh();
                 case 'settings':
+                    if (message.settings.theme !== settings.theme)
+                        applyTheme(message.settings.theme);
                     settings = message.settings;
-                    applyTheme(settings.theme);
                     return runTask(updateLayout());
                 case 'highlights':
                     return painter.setHighlights(message.highlights);

@@ -1,44 +1,8 @@
-import { expect, type Page } from '@playwright/test';
-import type { Core } from '@/core/core';
+import { expect } from '@playwright/test';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
-import type { BookContent } from '@/domain/content';
-import { removeWhiteSpace } from './pageScripts';
-import type { ReaderDriver } from './readerDriver';
+import { BOOK, holdFrames, LOCATOR, releaseFrames, waitForPageStarts } from './excerptSupport';
 import { test } from './readerFixture';
-import { createProseBook, getRangeText, storeTestBook, type TestBook } from './testContent';
-
-const BOOK: TestBook = {
-    ...createProseBook([2], 30),
-    css: 'p { margin: 0.7em 0 } p + p { text-indent: 2em } p::first-letter { font-size: 2em }',
-};
-const LOCATOR = { chapterIndex: 0, offset: 4000 };
-
-/** Withholds animation frames from the next page, so that it stays at its first layout. */
-async function holdFrames(page: Page): Promise<void> {
-    await page.addInitScript(() => {
-        const callbacks: FrameRequestCallback[] = [];
-        const { requestAnimationFrame } = window;
-        window.requestAnimationFrame = (callback) => callbacks.push(callback);
-        window.addEventListener('releaseFrames', () => {
-            window.requestAnimationFrame = requestAnimationFrame;
-            callbacks.forEach((callback) => window.requestAnimationFrame(callback));
-        });
-    });
-}
-
-async function releaseFrames(page: Page): Promise<void> {
-    await page.evaluate(() => dispatchEvent(new Event('releaseFrames')));
-    await expect(page.locator('[data-deferred]')).toHaveCount(0);
-}
-
-async function readMeasurements(core: Core, { contentId }: BookContent): Promise<string> {
-    return (await listPageCounts(core.contentDatabase, contentId)).at(-1)?.measurements ?? '';
-}
-
-async function waitForPageStarts(core: Core, content: BookContent, reader: ReaderDriver) {
-    await reader.waitForPageCount();
-    await expect.poll(() => readMeasurements(core, content)).toContain('starts');
-}
+import { createParagraphs, storeTestBook, TEST_IMAGE, type TestBook } from './testContent';
 
 for (const [name, width] of [
     ['one column', 390],
@@ -88,92 +52,98 @@ test('outdated page starts give way to the real page', async ({ core, openReader
     await expect.poll(() => reader.location.visibleRange).toEqual(visibleRange);
 });
 
-test('a change of font keeps the first word of the page at the top', async ({
-    openReader,
-    readVisibleText,
-}) => {
-    const reader = await openReader(BOOK, { initialLocator: LOCATOR });
-    const { visibleRange: previousRange } = await reader.turnPage();
+function repeatLines(lineCount: number, createLine: (index: number) => string): string {
+    return Array.from({ length: lineCount }, (_, index) => createLine(index)).join('');
+}
 
-    const { visibleRange } = await reader.changeAppearance({ fontSize: 23 });
+const UNUSUAL_BOOKS: Record<string, TestBook> = {
+    'indented code': {
+        chapters: [[`<pre>${repeatLines(90, (index) => `    <b>line${index}</b>\n`)}</pre>`]],
+    },
+    'indented verse': {
+        chapters: [[`<p>${repeatLines(90, (index) => `\u2003<i>line${index}</i>\n<br>`)}</p>`]],
+    },
+    'blank lines': {
+        chapters: [[`<div>${repeatLines(30, (index) => `line${index}\n<br><br><br>`)}</div>`]],
+    },
+    'flex rows': {
+        chapters: [[`<div><b>Note</b><p>${repeatLines(300, (index) => `w${index} `)}</p></div>`]],
+        css: 'div { display: flex }',
+    },
+    'a floating image': {
+        chapters: [[`<p>Salt road.</p><p>Tide ${TEST_IMAGE.html}</p>${createParagraphs('c', 12)}`]],
+        css: 'img { float: left; width: 40%; height: 700px }',
+        resources: TEST_IMAGE.resources,
+    },
+};
 
-    expect(visibleRange.start).toEqual(previousRange.start);
-    expect(await readVisibleText()).toBe(removeWhiteSpace(getRangeText(BOOK, visibleRange)));
-});
+for (const [name, book] of Object.entries(UNUSUAL_BOOKS)) {
+    test(`a reopened page of ${name} does not shift after its first frame`, async ({
+        page,
+        core,
+        openReader,
+    }) => {
+        const content = await storeTestBook(core, book);
+        const firstReader = await openReader(content);
+        await waitForPageStarts(core, content, firstReader);
+        const { locator } = await firstReader.turnPage();
+        await holdFrames(page);
 
-test('the page after a change of font stays as it is when the pages are counted', async ({
-    page,
-    openReader,
-}) => {
-    await holdFrames(page);
-    const reader = await openReader(BOOK, { initialLocator: LOCATOR });
-    await reader.turnPage();
-    await reader.changeAppearance({ fontSize: 23 });
-    const firstScreenshot = await page.screenshot({ animations: 'disabled' });
+        await openReader(content, { initialLocator: locator });
+        await page.waitForFunction(
+            () => [...document.images].every((image) => image.complete),
+            null,
+            { polling: 5 },
+        );
+        const firstScreenshot = await page.screenshot();
+        await releaseFrames(page);
 
-    await releaseFrames(page);
-    await reader.waitForPageCount();
+        expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
+    });
+}
 
-    expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
-});
-
-test('turning on after a change of font starts where the page ends', async ({ openReader }) => {
-    const reader = await openReader(BOOK, { initialLocator: LOCATOR });
-    await reader.turnPage();
-    const { visibleRange } = await reader.changeAppearance({ fontSize: 23 });
-
-    const nextPage = await reader.turnPage();
-
-    expect(nextPage.visibleRange.start).toEqual(visibleRange.end);
-});
-
-test('turning back after a change of font shows a full page that skips nothing', async ({
-    openReader,
-}) => {
-    const reader = await openReader(BOOK, { initialLocator: LOCATOR });
-    const { locator } = await reader.turnPage();
-    await reader.changeAppearance({ fontSize: 23 });
-
-    const { visibleRange } = await reader.turnPage('previous');
-
-    const initialLocator = { ...locator, offset: locator.offset - 2 };
-    const plainReader = await openReader(BOOK, { initialLocator, appearance: { fontSize: 23 } });
-    expect(visibleRange).toEqual(plainReader.location.visibleRange);
-});
-
-test('a book reopens at the page and page number that a change of font gave', async ({
+test('page counts without page starts, as release 1.0.0 stored them, number the first page', async ({
     core,
     openReader,
 }) => {
     const content = await storeTestBook(core, BOOK);
     const firstReader = await openReader(content, { initialLocator: LOCATOR });
-    await firstReader.turnPage();
-    await firstReader.changeAppearance({ fontSize: 23 });
-    const { locator, visibleRange, pageNumber } = await firstReader.waitForPageCount();
-
-    const reader = await openReader(content, {
-        initialLocator: locator,
-        appearance: { fontSize: 23 },
+    await waitForPageStarts(core, content, firstReader);
+    const { layoutKey, measurements } = (
+        await listPageCounts(core.contentDatabase, content.contentId)
+    )[0]!;
+    const ends = (JSON.parse(measurements) as unknown[][]).map((stored) => stored.slice(0, 3));
+    await savePageCounts(core.contentDatabase, content.contentId, {
+        layoutKey,
+        measurements: JSON.stringify(ends),
     });
 
-    expect(reader.locations[0]).toMatchObject({ visibleRange, pageNumber });
+    const reader = await openReader(content, { initialLocator: LOCATOR });
+
+    expect(reader.locations[0]).toEqual(firstReader.location);
 });
 
-test('every page shows its own text alone after a change of font', async ({
+test('a web view that starts without a size shows its first page once it has one', async ({
     page,
+    core,
     openReader,
-    readVisibleText,
 }) => {
-    const book = createProseBook([3]);
-    const reader = await openReader(book);
+    const content = await storeTestBook(core, BOOK);
+    const { visibleRange } = (await openReader(content, { initialLocator: LOCATOR })).location;
+    await page.addInitScript(() => {
+        const descriptor = Object.getOwnPropertyDescriptor(window, 'innerHeight')!;
+        Object.defineProperty(window, 'innerHeight', { value: 0 });
+        // The web view gets its size only after the book arrives.
+        window.addEventListener('message', async () => {
+            await document.fonts.ready;
+            requestIdleCallback(() => {
+                Object.defineProperty(window, 'innerHeight', descriptor);
+                dispatchEvent(new Event('resize'));
+            });
+        });
+    });
 
-    for (let turnCount = 1; !reader.location.isAtEnd; turnCount++) {
-        await reader.turnPage();
-        const { visibleRange } = await reader.changeAppearance({ fontSize: 18 + (turnCount % 2) });
-        await reader.waitUntil(
-            async () => (await page.locator('ink-pages ink-section').count()) > 1,
-        );
+    const reader = await openReader(content, { initialLocator: LOCATOR });
 
-        expect(await readVisibleText()).toBe(removeWhiteSpace(getRangeText(book, visibleRange)));
-    }
+    expect(reader.locations[0]).toMatchObject({ visibleRange });
 });

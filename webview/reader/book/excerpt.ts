@@ -1,4 +1,4 @@
-import { hasText, splitAt } from './pageBreaks';
+import { BLOCK_SELECTOR, hasText, splitAt, splitAtPageStart, wrapText } from './pageBreaks';
 import type { OffsetRange, SectionText } from './sectionText';
 
 const WRAPPER_NAME = 'ink-text';
@@ -7,14 +7,17 @@ const RESUMED_ATTRIBUTE = 'data-resumed';
 
 export const HIDDEN_SELECTOR = `[${HIDDEN_ATTRIBUTE}], [${HIDDEN_ATTRIBUTE}] *`;
 
+/** Such white space takes no room, and a wrapper around it would break selectors like `p + p`. */
+function isSpaceAfterBlock(node: Text): boolean {
+    const previous = node.previousSibling;
+    return previous instanceof Element && previous.matches(BLOCK_SELECTOR) && !hasText(node);
+}
+
 function hideNode(node: Node): void {
     if (node instanceof Element) {
         node.toggleAttribute(HIDDEN_ATTRIBUTE, true);
-    } else if (node instanceof Text && hasText(node)) {
-        const wrapper = document.createElement(WRAPPER_NAME);
-        node.replaceWith(wrapper);
-        wrapper.append(node);
-        hideNode(wrapper);
+    } else if (node instanceof Text && !isSpaceAfterBlock(node)) {
+        hideNode(wrapText(node, WRAPPER_NAME));
     }
 }
 
@@ -34,7 +37,7 @@ export function hideOutside(root: Element, text: SectionText, { start, end }: Of
     }
     if (start === 0) return;
     let isResumed = false;
-    for (let node = splitAt(text, start); node !== root; node = node.parentNode!) {
+    for (let node = splitAtPageStart(text, start); node !== root; node = node.parentNode!) {
         const siblings = listSiblings(node, 'previousSibling');
         isResumed ||= siblings.some(hasText);
         node.parentElement!.toggleAttribute(RESUMED_ATTRIBUTE, isResumed);

@@ -1,17 +1,37 @@
 import type { SectionText } from './sectionText';
 
-const BLOCK_SELECTOR = 'p, dd, pre, blockquote, figure, div';
+export const BLOCK_SELECTOR = 'p, h1, h2, h3, h4, h5, h6, dd, pre, blockquote, figure, div';
 // List numbers and table columns depend on earlier content, and the rest cannot break across pages.
 const UNSPLITTABLE_SELECTOR = 'li, table, ruby, math';
+const BREAK_ATTRIBUTE = 'data-column-start';
 
 export function hasText(node: Node): boolean {
     return /\S/.test(node.textContent!);
+}
+
+/** Puts `node` in a new `elementName` element, and returns that element. */
+export function wrapText(node: Text, elementName: string): Element {
+    const wrapper = document.createElement(elementName);
+    node.replaceWith(wrapper);
+    wrapper.append(node);
+    return wrapper;
+}
+
+/** Returns `offset`, or the start of the indentation between it and the previous line feed. */
+function findIndentStart({ text }: SectionText, offset: number): number {
+    const lineStart = text.lastIndexOf('\n', offset - 1) + 1;
+    return /\S/.test(text.slice(lineStart, offset)) ? offset : lineStart;
 }
 
 /** Returns the node that starts at `offset`, after splitting a text node that spans it. */
 export function splitAt(text: SectionText, offset: number): Node {
     const { node, offset: nodeOffset } = text.findUnit(offset);
     return node instanceof Text && offset > nodeOffset ? node.splitText(offset - nodeOffset) : node;
+}
+
+/** Like `splitAt`, for the first character of a page, which keeps its indentation. */
+export function splitAtPageStart(text: SectionText, offset: number): Node {
+    return splitAt(text, findIndentStart(text, offset));
 }
 
 function findBlock(text: SectionText, offset: number): Element | null {
@@ -24,13 +44,21 @@ function isInsideBlock(text: SectionText, offset: number, block: Element): boole
     return /\S/.test(text.text.slice(text.getOffset(block, 0), offset));
 }
 
+/** False inside a float, a flex or grid container, or another box that its siblings position. */
+function isInNormalFlow(element: Element): boolean {
+    if (element.localName === 'body') return true;
+    const { display, float } = getComputedStyle(element);
+    const isNormal = ['block', 'inline'].includes(display) && float === 'none';
+    return isNormal && isInNormalFlow(element.parentElement!);
+}
+
 /**
- * Whether a page that starts at `offset` looks the same without the content before it, because it
- * starts inside a paragraph or directly after another.
+ * Whether the text from `offset` on is laid out the same without the content before it, because it
+ * starts inside a paragraph or directly after another. The text must be in the document.
  */
 export function canStartPage(text: SectionText, offset: number): boolean {
     const block = offset > 0 && offset < text.text.length && findBlock(text, offset);
-    if (!block) return false;
+    if (!block || !isInNormalFlow(text.findUnit(offset).node.parentElement!)) return false;
     const previous = block.previousElementSibling;
     const followsParagraph = previous?.localName === block.localName && hasText(previous);
     return followsParagraph || isInsideBlock(text, offset, block);
@@ -38,10 +66,13 @@ export function canStartPage(text: SectionText, offset: number): boolean {
 
 /** Makes a column start at `offset`, for which `canStartPage` holds. `text` goes stale. */
 export function insertColumnBreak(text: SectionText, offset: number): void {
-    let element = findBlock(text, offset)!;
-    if (isInsideBlock(text, offset, element)) {
-        element = document.createElement('ink-break');
-        (splitAt(text, offset) as Text).before(element);
+    const block = findBlock(text, offset)!;
+    if (!isInsideBlock(text, offset, block)) return block.setAttribute(BREAK_ATTRIBUTE, '');
+    const columnBreak = document.createElement('ink-break');
+    columnBreak.setAttribute(BREAK_ATTRIBUTE, '');
+    (splitAtPageStart(text, offset) as Text).before(columnBreak);
+    // WebKit paints no CSS custom highlight on text whose parent also holds a block.
+    for (const node of [...block.childNodes]) {
+        if (node instanceof Text && hasText(node)) wrapText(node, 'ink-inline');
     }
-    element.toggleAttribute('data-column-start', true);
 }

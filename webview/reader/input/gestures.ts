@@ -1,6 +1,7 @@
 import { findWideTable, panWideTable } from '../book/wideTables';
 import { markBusy } from '../layout/idleScheduler';
 import type { Navigator } from '../navigator';
+import { hasSelection } from './hasSelection';
 import type { PageZoom } from './pageZoom';
 
 const DRAG_THRESHOLD = 8;
@@ -15,10 +16,6 @@ interface Gesture {
     kind: 'tap' | 'swipe' | 'pan' | 'zoom' | 'other';
     previous: PointerEvent;
     velocityX: number;
-}
-
-function hasSelection(): boolean {
-    return getSelection()?.isCollapsed === false;
 }
 
 /** Turns pages on swipes, pans wide tables, and passes each plain tap to `onTap`. */

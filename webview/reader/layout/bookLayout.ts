@@ -3,7 +3,7 @@ import type { BookStyles } from '../book/bookStyles';
 import { Section, type ImageLoading } from '../book/section';
 import type { SegmentStore } from '../book/segmentStore';
 import { wrapWideTables } from '../book/wideTables';
-import { loadFacesFor, waitForLayoutFonts } from '../styles/fonts';
+import { listLayoutFontLoads, loadFacesFor } from '../styles/fonts';
 import { measureEnd, placeSection } from './columnLayout';
 import type { PageGeometry } from './pageGeometry';
 import { Pagination } from './pagination';
@@ -58,7 +58,7 @@ export class BookLayout {
             : undefined;
         if (!segment.viewport)
             await this.guard(loadFacesFor(this.settings.fontFamily, body, excerptText));
-        await this.guard(waitForLayoutFonts(section.flow));
+        await this.guard(Promise.allSettled(listLayoutFontLoads(section.flow)));
         if (!segment.viewport && !this.geometry.isVertical) wrapWideTables(section.body);
         return section;
     }
@@ -83,13 +83,16 @@ export class BookLayout {
         if (index === null) return false;
         this.segments.request(index, Math.min(lastIndex, index + REQUEST_BATCH_SIZE));
         const start = this.pagination.getStart(index)!;
+        const { discardCount } = this.pagination;
         let firstColumn = 0;
         const attach = (section: Section): void => {
             firstColumn = placeSection(section, start, this.geometry);
             this.measureArea.append(section.element);
         };
         const section = await this.renderColumns(index, attach, 'lazy');
-        this.pagination.setEnd(index, measureEnd(section, firstColumn, this.geometry));
+        // `start` may be one of the measurements that were discarded while the segment loaded.
+        if (this.pagination.discardCount === discardCount)
+            this.pagination.setEnd(index, measureEnd(section, firstColumn, this.geometry));
         section.element.remove();
         return true;
     }

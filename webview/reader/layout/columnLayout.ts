@@ -33,6 +33,12 @@ export function getColumn(section: Section, rect: DOMRect, geometry: PageGeometr
     return Math.max(0, Math.floor((distance + geometry.columnGap / 2) / geometry.columnPitch));
 }
 
+/** Returns how far `rect` is from the start of its column, along the block axis. */
+export function getBlockOffset(section: Section, rect: DOMRect, geometry: PageGeometry): number {
+    const origin = section.element.getBoundingClientRect();
+    return geometry.isVertical ? origin.right - rect.right : rect.top - origin.top;
+}
+
 /** Scales a fixed-layout page to fit its column. In a spread, the two pages meet at the spine. */
 export function fitFixedPage(section: Section, column: number, geometry: PageGeometry): void {
     const { width, height } = section.segment.viewport!;
@@ -80,11 +86,9 @@ export function measureEnd(
     geometry: PageGeometry,
 ): FlowPoint {
     if (section.segment.viewport) return { ...FLOW_START, column: firstColumn + 1 };
-    const origin = section.element.getBoundingClientRect();
     const marker = section.endMarker.getBoundingClientRect();
     const column = firstColumn + getColumn(section, marker, geometry);
     const margin = measureTrailingMargin(section.body);
-    const distance = geometry.isVertical ? origin.right - marker.right : marker.top - origin.top;
-    const extent = Math.round(distance - margin);
+    const extent = Math.round(getBlockOffset(section, marker, geometry) - margin);
     return extent < MIN_CONTENT_EXTENT ? { ...FLOW_START, column } : { column, extent, margin };
 }

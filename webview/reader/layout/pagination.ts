@@ -8,6 +8,7 @@ export interface Flow {
     readonly lastIndex: number;
 }
 
+/** A page at which an excerpt can start. */
 export interface PageStart {
     /** From 0 at the start of the flow. */
     readonly pageIndex: number;
@@ -36,6 +37,8 @@ const RETAINED_NEIGHBOR_COUNT = 4;
  * so pages break as if the whole chapter were laid out at once.
  */
 export class Pagination {
+    /** How many times measurements have been discarded. */
+    discardCount = 0;
     private pageBreak: PageBreak | null = null;
     private readonly ends: (FlowPoint | undefined)[] = [];
     private readonly pageStarts = new Map<number, readonly PageStart[]>();
@@ -161,6 +164,7 @@ export class Pagination {
     private discardFrom(index: number): void {
         this.ends.fill(undefined, index, this.getFlow(index).lastIndex + 1);
         this.pageStarts.clear();
+        this.discardCount++;
     }
 
     private hasSpreads(): boolean {

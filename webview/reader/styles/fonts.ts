@@ -60,9 +60,10 @@ export function loadFacesFor(
     });
 }
 
-/** Lays out `element`, and waits for any face that only the layout showed to be needed. */
-export async function waitForLayoutFonts(element: Element): Promise<void> {
+/** Lays out `element`, and returns the loads of any faces that only the layout showed to be needed. */
+export function listLayoutFontLoads(element: Element): Promise<FontFace>[] {
     element.getBoundingClientRect();
-    const loadingFaces = [...document.fonts].filter((face) => face.status === 'loading');
-    await Promise.allSettled(loadingFaces.map((face) => face.loaded));
+    return [...document.fonts]
+        .filter((face) => face.status === 'loading')
+        .map((face) => face.loaded);
 }

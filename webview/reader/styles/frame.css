@@ -206,6 +206,8 @@ ink-marks > * {
     top: 0;
     left: 0;
     pointer-events: none;
+    /* In vertical text, WebKit paints nothing that overflows these boxes. */
+    writing-mode: horizontal-tb;
 }
 
 /* Blending leaves the text's colour as it is, and shows over any background of the book's. */

@@ -113,6 +113,8 @@
             margin-block-start: 0 !important;
             padding-block-start: 0 !important;
             border-block-start: 0 !important;
+            border-start-start-radius: 0 !important;
+            border-start-end-radius: 0 !important;
         }
 
         & [data-continued]:not(:has(p, div)) {

@@ -1,9 +1,12 @@
+import { IMAGE_CHARACTER } from '@/domain/content';
 import type { Locator } from '@/domain/locator';
 import { canStartPage } from '../book/pageBreaks';
 import type { Section } from '../book/section';
+import type { OffsetRange } from '../book/sectionText';
 import type { BookLayout } from '../layout/bookLayout';
 import {
     countColumns,
+    getBlockOffset,
     getColumn,
     measureEnd,
     placeSection,
@@ -12,6 +15,7 @@ import {
 } from '../layout/columnLayout';
 import { estimatePageLength } from '../layout/pageGeometry';
 import type { PageStart } from '../layout/pagination';
+import { listLayoutFontLoads, loadFacesFor } from '../styles/fonts';
 
 const EXCERPT_PAGE_COUNT = 1.3;
 // With fewer lines after a page, widow control can move the page's last line to join them.
@@ -21,10 +25,12 @@ const MIN_TRAILING_LINE_COUNT = 3;
 export class ColumnSection {
     /** The flow's column in which the section's box begins. */
     readonly firstColumn: number;
-    /** Moves on when an excerpt is completed. */
+    /** The end of the laid-out content, which changes when an excerpt is completed. */
     end: FlowPoint;
     /** The offset at which a page starts, by its index in the flow, for the pages found so far. */
     private readonly pageStartOffsets = new Map<number, number>();
+    /** The columns that are left empty before an excerpt that starts at a stored page. */
+    private skippedColumnCount: number | null = null;
 
     constructor(
         readonly section: Section,
@@ -46,22 +52,34 @@ export class ColumnSection {
         if (section.segment.viewport || section.body.querySelector('table')) return;
         const offset = section.toOffset(locator);
         const pageStarts = pagination.getPageStarts(section.index) ?? [];
-        const page = pageStarts.findLast(
-            (page) => page.offset <= offset && canStartPage(section.text, page.offset),
-        );
+        const page = pageStarts.findLast((page) => page.offset <= offset);
         const breakOffset = isEstimated ? pagination.getBreakOffset(section.index) : undefined;
         const length = Math.ceil(EXCERPT_PAGE_COUNT * estimatePageLength(settings, geometry));
-        section.showExcerpt({ start: page?.offset ?? breakOffset ?? 0, end: offset + length });
+        if (page)
+            this.skippedColumnCount = page.pageIndex * geometry.columnsPerPage - this.firstColumn;
+        this.showExcerpt({ start: page?.offset ?? breakOffset ?? 0, end: offset + length });
         if (!page) return;
-        skipColumns(section, page.pageIndex * geometry.columnsPerPage - this.firstColumn);
         for (const { pageIndex, offset } of pageStarts)
             this.pageStartOffsets.set(pageIndex, offset);
     }
 
-    revealAll(): void {
-        this.section.revealAll();
-        this.pageStartOffsets.clear();
-        placeSection(this.section, this.start, this.layout.geometry);
+    /**
+     * Lays out all of the section. If that starts a font loading, the excerpt is restored until the
+     * font arrives, and `onRestore` is called because its DOM ranges are stale.
+     */
+    async completeExcerpt(onRestore: () => void): Promise<void> {
+        const { section, layout } = this;
+        const excerpt = section.excerpt!;
+        await layout.guard(loadFacesFor(layout.settings.fontFamily, section.body));
+        for (;;) {
+            section.revealAll();
+            placeSection(section, this.start, layout.geometry);
+            const fontLoads = listLayoutFontLoads(section.flow);
+            if (fontLoads.length === 0) return this.pageStartOffsets.clear();
+            this.showExcerpt(excerpt);
+            onRestore();
+            await layout.guard(Promise.allSettled(fontLoads));
+        }
     }
 
     measure(): void {
@@ -111,16 +129,35 @@ export class ColumnSection {
         return offset;
     }
 
-    /** Returns the pages that start with a character of the section other than its first. */
+    /** Returns the pages at which an excerpt can start. */
     listPageStarts(): PageStart[] {
         const pageStarts: PageStart[] = [];
         const lastPageIndex = this.toPageIndex(this.end.column);
         for (let index = this.toPageIndex(this.firstColumn); index <= lastPageIndex; index++) {
             const offset = this.findPageStartOffset(index);
             const hasText = offset < this.findPageStartOffset(index + 1);
-            if (offset > 0 && hasText) pageStarts.push({ pageIndex: index, offset });
+            if (hasText && this.canStartExcerpt(index, offset))
+                pageStarts.push({ pageIndex: index, offset });
         }
         return pageStarts;
+    }
+
+    private showExcerpt(excerpt: OffsetRange): void {
+        this.section.showExcerpt(excerpt);
+        if (this.skippedColumnCount !== null) skipColumns(this.section, this.skippedColumnCount);
+    }
+
+    /** False if the page shows earlier content: a blank line, a rule or an image that floats. */
+    private canStartExcerpt(pageIndex: number, offset: number): boolean {
+        const { section } = this;
+        const { settings, geometry } = this.layout;
+        if (!canStartPage(section.text, offset)) return false;
+        const imageOffset = section.text.text.lastIndexOf(IMAGE_CHARACTER, offset);
+        const image = imageOffset < 0 ? null : section.text.findRenderedCharacter(imageOffset);
+        if (image && this.getPageIndex(image.rect) >= pageIndex) return false;
+        const { rect } = section.text.findRenderedCharacter(offset)!;
+        const lineHeight = settings.fontSize * settings.lineSpacing;
+        return getBlockOffset(section, rect, geometry) < lineHeight / 2;
     }
 
     private getPageIndex(rect: DOMRect): number {

@@ -1,7 +1,6 @@
 import type { Locator } from '@/domain/locator';
 import type { BookLayout } from '../layout/bookLayout';
 import { FLOW_START, type FlowPoint } from '../layout/columnLayout';
-import { loadFacesFor, waitForLayoutFonts } from '../styles/fonts';
 import { ColumnSection } from './columnSection';
 import type { ViewEvents } from './view';
 
@@ -115,10 +114,9 @@ export class ColumnSections {
     }
 
     private async complete(columnSection: ColumnSection): Promise<ColumnSection> {
-        const { body, flow } = columnSection.section;
-        await this.layout.guard(loadFacesFor(this.layout.settings.fontFamily, body));
-        columnSection.revealAll();
-        await this.layout.guard(waitForLayoutFonts(flow));
+        await columnSection.completeExcerpt(() =>
+            this.events.onSectionsChange(columnSection.section),
+        );
         return this.measure(columnSection);
     }
 

@@ -1,0 +1,3 @@
+export function hasSelection(): boolean {
+    return getSelection()?.isCollapsed === false;
+}
