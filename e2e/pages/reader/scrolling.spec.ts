@@ -53,3 +53,15 @@ for (const writingMode of ['horizontal', 'vertical'] as const) {
         await expect(page.getByText('c0s0p0')).not.toBeAttached();
     });
 }
+
+test('a fixed-layout page opens at its top edge', async ({ page, openReader }) => {
+    const book = {
+        chapters: Array<string[]>(3).fill(['<p style="margin: 200px">Salt</p>']),
+        viewport: { width: 800, height: 1100 },
+        presentation: { layout: 'fixed' },
+    } as const;
+
+    await openReader(book, { appearance: { layout: 'scroll' } });
+
+    await expect(page.locator('ink-scroller ink-flow').first()).toBeInViewport({ ratio: 0.99 });
+});

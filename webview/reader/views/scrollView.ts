@@ -50,8 +50,10 @@ export class ScrollView implements View {
                 section = await this.addSection(index, 'end');
             }
             const isChapterStart = locator.offset === 0;
+            // The body of a fixed-layout page can start below the page's top edge.
+            const startElement = section.segment.viewport ? section.element : section.body;
             const target = isChapterStart
-                ? section.body.getBoundingClientRect()
+                ? startElement.getBoundingClientRect()
                 : section.findRect(locator);
             const distance = this.getDistances(
                 target ?? section.endMarker.getBoundingClientRect(),
