@@ -51,17 +51,20 @@ export async function listTextChunks(
     return rows.map(toTextChunk);
 }
 
-/** Returns those of `chunkNos` that exist, in reading order. */
+/** Returns the chunks of `chunkNos` in reading order, with the neighbours of any under `minLength`. */
 export function listChunkTexts(
     executor: SqlExecutor,
     contentId: string,
     chunkNos: readonly number[],
+    minLength: number,
 ): Promise<Pick<TextChunk, 'chapterIndex' | 'startOffset' | 'text'>[]> {
     return executor.selectAll(
-        `SELECT chapterIndex, startOffset, text FROM text_chunks
-         WHERE id IN (SELECT ${BOOK_NUMBER_SQL} * ${CHUNK_ID_STRIDE} + value FROM json_each(?) WHERE value >= 0)
+        `WITH requested AS (SELECT ${BOOK_NUMBER_SQL} * ${CHUNK_ID_STRIDE} + value AS id FROM json_each(?) WHERE value >= 0),
+              short AS (SELECT id FROM text_chunks WHERE id IN requested AND length(text) < ?)
+         SELECT chapterIndex, startOffset, text FROM text_chunks
+         WHERE id IN (SELECT id FROM requested UNION ALL SELECT id - 1 FROM short UNION ALL SELECT id + 1 FROM short)
          ORDER BY id`,
-        [contentId, JSON.stringify(chunkNos)],
+        [contentId, JSON.stringify(chunkNos), minLength],
     );
 }
 

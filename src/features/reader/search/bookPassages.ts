@@ -8,6 +8,8 @@ import { findCandidateChunkNos } from '@/features/search/wordList';
 const BATCH_LENGTH = 400_000;
 /** About one batch. More candidate chunks than this are read as whole chapters. */
 const MAX_CANDIDATE_CHUNK_COUNT = 200;
+/** A match and its snippet can run through a shorter chunk, into the one beyond it. */
+const MIN_NEIGHBOR_LENGTH = 400;
 
 /** Consecutive text of one chapter. */
 export interface Passage {
@@ -27,8 +29,9 @@ export async function readCandidatePassages(
     if (!chunkNos || chunkNos.size > MAX_CANDIDATE_CHUNK_COUNT) return null;
     // A match and its snippet can run into the chunks on either side.
     const withNeighbors = [...chunkNos].flatMap((chunkNo) => [chunkNo - 1, chunkNo, chunkNo + 1]);
+    const chunks = await listChunkTexts(executor, contentId, withNeighbors, MIN_NEIGHBOR_LENGTH);
     const passages: Passage[] = [];
-    for (const chunk of await listChunkTexts(executor, contentId, withNeighbors)) {
+    for (const chunk of chunks) {
         const last = passages.at(-1);
         const continuesLast =
             last?.chapterIndex === chunk.chapterIndex &&

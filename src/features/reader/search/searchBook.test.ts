@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { addTestBookWithText } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
+import { findIndexProgress } from '@/database/searchIndexRepository';
+import { insertTextChunks, listTextChunks } from '@/database/textChunkRepository';
 import { indexBook } from '@/features/search/searchIndexer';
 import { createMatchSnippet, searchBook } from './searchBook';
 
@@ -126,6 +128,24 @@ describe('with a word list', () => {
         });
 
         await fc.assert(property, { seed: 1, numRuns: 300 });
+    });
+
+    test('finds a match that runs through a short chunk into the next', async () => {
+        const core = await createTestCore();
+        const { contentId } = await addTestBookWithText(core, [FILLER.repeat(300), '']);
+        const chunkCount = (await listTextChunks(core.contentDatabase, contentId, 0, 1000)).length;
+        const { bookNumber } = (await findIndexProgress(core.contentDatabase, contentId))!;
+        const chunks = ['A heron. ', 'No! ', 'The tide. '].map((text, index, texts) => ({
+            chunkNo: chunkCount + index,
+            chapterIndex: 1,
+            startOffset: texts.slice(0, index).join('').length,
+            text,
+            sentenceOffsets: [0],
+        }));
+        await insertTextChunks(core.contentDatabase, bookNumber, chunks);
+        await indexBook(core, contentId);
+
+        expect(await searchBook(core, contentId, 'heron. No! The')).toHaveLength(1);
     });
 
     test('reads no whole chapter for a rare word', async () => {
