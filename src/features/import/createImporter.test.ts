@@ -15,6 +15,7 @@ import { AppError } from '@/domain/errors';
 import { MAX_FILE_SIZE } from '@/domain/formats';
 
 const BOOK = { metadata: { title: 'Salt', author: 'Quill' }, chapters: ['The sea had left.'] };
+const SOURCE_URL = 'https://example.org/works/1';
 
 async function createTestContext() {
     const core = await createTestCore();
@@ -91,13 +92,30 @@ test('keeps a corrupt file as one failed book, however often it is imported', as
     ]);
 });
 
-test('never keeps a corrupt download as a book', async () => {
-    const { core, importer } = await createTestContext();
-    const request = await createRequest(core, { inspectionError: 'fileDamaged' });
+test.each(['inspectionError', 'conversionError'])(
+    'leaves nothing of a download that fails with %s',
+    async (errorKey) => {
+        const { core, importer } = await createTestContext();
+        const request = await createRequest(core, { [errorKey]: 'fileDamaged' });
 
-    await importer.importFile({ ...request, sourceUrl: 'https://example.org/works/1' });
+        const outcome = await importer.importFile({ ...request, sourceUrl: SOURCE_URL });
+        await importer.waitUntilIdle();
 
-    expect(await listLiveBooks(core)).toEqual([]);
+        expect(outcome).toEqual({ kind: 'failed', errorCode: 'fileDamaged' });
+        expect([...(await listLiveBooks(core)), ...(await listOrphans(core))]).toEqual([]);
+    },
+);
+
+test('converts a download only once', async () => {
+    const core = await createTestCore();
+    const afterConversion = jest.fn(async () => undefined);
+    const importer = await startImporter(core, afterConversion);
+
+    await importer.importFile({ ...(await createRequest(core, BOOK)), sourceUrl: SOURCE_URL });
+    await importer.waitUntilIdle();
+
+    expect(await listLiveBooks(core)).toMatchObject([{ status: 'ready', searchable: true }]);
+    expect(afterConversion).toHaveBeenCalledTimes(1);
 });
 
 test('retries a book whose conversion failed', async () => {

@@ -8,6 +8,7 @@ import type { ImportContext } from './importContext';
 import type { ImportOutcome } from './importer';
 import { inspectFile, type BookInspection } from './inspectFile';
 import { verifyBookFile } from './missingFiles';
+import { convertStagedFile, removeUnusedOutput } from './stagedConversion';
 import type { StagedFile } from './stageFile';
 import { addBook, attachFile } from './storeBook';
 import { updateWork } from './updateWork';
@@ -24,6 +25,24 @@ async function confirmCopy(context: ImportContext, file: StagedFile, book: Book)
     return answer.isAccepted;
 }
 
+/** Converts a download before it is listed, since damage in the text shows only then. */
+async function addFirstCopy(
+    context: ImportContext,
+    file: StagedFile,
+    inspection: BookInspection,
+): Promise<BookOutcome> {
+    const { core } = context;
+    if (file.sourceUrl === null) {
+        return { kind: 'imported', bookId: await addBook(core, file, inspection) };
+    }
+    try {
+        const conversion = await convertStagedFile(context, file, inspection.format);
+        return { kind: 'imported', bookId: await addBook(core, file, inspection, { conversion }) };
+    } finally {
+        await removeUnusedOutput(core, file.contentId).catch(console.warn);
+    }
+}
+
 async function importUnknownBook(
     context: ImportContext,
     file: StagedFile,
@@ -31,18 +50,16 @@ async function importUnknownBook(
 ): Promise<BookOutcome> {
     const { core, runExclusively } = context;
     const { workId } = inspection.metadata;
-    if (!workId) return { kind: 'imported', bookId: await addBook(core, file, inspection) };
+    if (!workId) return addFirstCopy(context, file, inspection);
 
     return runExclusively(`work:${workId}`, async () => {
         const book = await findUpdatableBook(core.libraryDatabase, workId);
-        if (book) {
-            const outcome = await updateWork(context, book, file, inspection);
-            if (outcome) return outcome;
-            if (!(await confirmCopy(context, file, book))) {
-                return { kind: 'duplicate', bookId: book.id };
-            }
-        }
-        const bookId = await addBook(core, file, inspection, { isCopy: book !== null });
+        if (!book) return addFirstCopy(context, file, inspection);
+        const outcome = await updateWork(context, book, file, inspection);
+        if (outcome) return outcome;
+        if (!(await confirmCopy(context, file, book)))
+            return { kind: 'duplicate', bookId: book.id };
+        const bookId = await addBook(core, file, inspection, { isCopy: true });
         return { kind: 'imported', bookId };
     });
 }

@@ -1,3 +1,4 @@
+import type { ConversionResult } from '@webview/protocol/converterEvents';
 import type { Core } from '@/core/core';
 import { removeContent } from '@/core/removeContent';
 import {
@@ -54,12 +55,19 @@ async function commitFile<Result>(
     }
 }
 
+interface AddBookOptions {
+    readonly isCopy?: boolean;
+    readonly errorCode?: ErrorCode;
+    /** The result of converting the staged file. Without it, a conversion job is added. */
+    readonly conversion?: ConversionResult;
+}
+
 /** Returns the id of the new book, which is `failed` if `errorCode` is given. */
 export async function addBook(
     core: Core,
     file: StagedFile,
     inspection: BookInspection,
-    { isCopy = false, errorCode }: { isCopy?: boolean; errorCode?: ErrorCode } = {},
+    { isCopy = false, errorCode, conversion }: AddBookOptions = {},
 ): Promise<string> {
     const bookId = core.createId();
     const now = core.clock.now();
@@ -67,6 +75,7 @@ export async function addBook(
         await insertBook(transaction, {
             ...getFileDetails(file, inspection),
             ...getReadyState(file.contentId, inspection),
+            ...conversion,
             ...(errorCode && { status: 'failed', errorCode }),
             id: bookId,
             sourceUrl: file.sourceUrl,
@@ -80,7 +89,7 @@ export async function addBook(
             newChapterCount: 0,
             modifiedAt: now,
         });
-        if (errorCode) return;
+        if (errorCode || conversion) return;
         await insertConversionJobs(transaction, [file.contentId], { shouldReanchor: false });
     });
     return bookId;

@@ -1,8 +1,5 @@
-import type { Core } from '@/core/core';
-import { removeConvertedOutput } from '@/core/removeContent';
 import { updateBookDetails, updateBookDeviceState } from '@/database/bookRepository';
 import type { SqlExecutor } from '@/database/database';
-import { isContentReferenced } from '@/database/importRepository';
 import { findPosition, savePosition } from '@/database/positionRepository';
 import type { Book } from '@/domain/book';
 import { AppError } from '@/domain/errors';
@@ -21,6 +18,7 @@ import type { ImportOutcome } from './importer';
 import type { BookInspection } from './inspectFile';
 import { prepareBook } from './prepareBook';
 import { describeLocator, readBookText, reanchorMarks } from './reanchorMarks';
+import { convertStagedFile, removeUnusedOutput } from './stagedConversion';
 import type { StagedFile } from './stageFile';
 import { replaceBookFile } from './storeBook';
 
@@ -56,11 +54,6 @@ async function readDeclaredDetails(
         .catch(() => null);
     await core.files.remove(coverPath);
     return inspection?.kind === 'book' ? getFileDetails(book, inspection) : null;
-}
-
-async function removeUnusedOutput(core: Core, contentId: string): Promise<void> {
-    if (await isContentReferenced(core.libraryDatabase, contentId)) return;
-    await removeConvertedOutput(core, contentId);
 }
 
 function isShorter(book: Book, { details, chapters, previousChapters }: Version): boolean {
@@ -107,15 +100,12 @@ export async function updateWork(
     file: StagedFile,
     inspection: BookInspection,
 ): Promise<UpdateOutcome | null> {
-    const { core, converter, conversionQueue } = context;
-    const { path, fileName, contentId } = file;
+    const { core } = context;
+    const { contentId } = file;
     const { format } = inspection;
     try {
         const previousChapters = await readPreviousText(context, book);
-        const onProgress = (fraction: number) => context.reportProgress('converting', fraction);
-        const { searchable } = await conversionQueue.runBeforeJobs(() =>
-            converter.convertBook({ path, fileName, format, contentId, onProgress }),
-        );
+        const { searchable } = await convertStagedFile(context, file, format);
         const chapters = await readBookText(core, contentId);
         if (previousChapters && isSameText(previousChapters, chapters)) return null;
 
