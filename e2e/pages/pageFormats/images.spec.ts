@@ -56,6 +56,27 @@ test('renders 10.bmp as the tenth page, byte for byte', async ({ convertFile, no
     expect(await renderPage(nodeConverter, comic, 9)).toEqual(buildComicPage(9));
 });
 
+test('renders a comic that the import has moved without reading it again', async ({
+    inspectFile,
+    nodeConverter: { core, converter },
+}) => {
+    const comic = buildComic(2);
+    const { input, contentId } = await inspectFile(comic, 'moth.cbz');
+    const movedInput = {
+        path: `${input.path}-moved`,
+        fileName: 'moth.cbz',
+        format: 'cbz',
+    } as const;
+    // The file at the new path is unreadable, so only the open book can give the page.
+    await core.files.write(movedInput.path, new Uint8Array(comic.length));
+    await converter.convertBook({ ...movedInput, contentId });
+    const outputPath = getTemporaryPath(core.createId());
+
+    await converter.renderPages({ ...movedInput, pages: [{ pageIndex: 1, outputPath }] });
+
+    expect(await core.files.getFileSize(outputPath)).toBe(buildComicPage(1).length);
+});
+
 test('rejects a comic without pages as damaged', async ({ inspectFile, nodeConverter }) => {
     const { input, contentId } = await inspectFile(buildComic(0, buildComicInfo('')), 'empty.cbz');
 

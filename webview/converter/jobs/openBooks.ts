@@ -67,7 +67,11 @@ async function acquireBook(input: InputFile, format: BookFormat): Promise<Opened
         (keptBook) => keptBook.format === format && isSameFile(keptBook.source.file, input),
     );
     const [keptBook] = index < 0 ? [] : keptBooks.splice(index, 1);
-    if (keptBook) return keptBook;
+    if (keptBook) {
+        // A later job can name the file by its new path alone.
+        const file = { ...keptBook.source.file, ...input };
+        return { ...keptBook, source: { ...keptBook.source, file } };
+    }
 
     const source = createOpenFile(await openStoredFile(input));
     return openBook(source, format).catch(async (error: unknown) => {
