@@ -1,5 +1,6 @@
 import { createTestCore } from '@dev/testing/testCore';
 import type { AppMessage, OpenMessage } from '@webview/protocol/readerCommands';
+import { removeConvertedOutput } from '@/core/removeContent';
 import { RESOURCE_URL_PREFIX } from '@/domain/content';
 import { ReaderDriver, type ReaderOptions } from '../../../../e2e/pages/reader/readerDriver';
 import { storeTestBook } from '../../../../e2e/pages/reader/testContent';
@@ -26,12 +27,19 @@ const LOCATION_MESSAGE = JSON.stringify({
 
 async function connectHost(options?: ReaderOptions) {
     const core = await createTestCore();
-    const driver = new ReaderDriver(core, await storeTestBook(core, BOOK), options);
+    const content = await storeTestBook(core, BOOK);
+    const driver = new ReaderDriver(core, content, options);
     const messages: AppMessage[] = [];
     driver.host.connect((message) => messages.push(JSON.parse(message) as AppMessage));
     driver.host.receiveMessage('{"type":"ready"}');
     await driver.waitUntil(() => messages.length > 0);
-    return { driver, messages, openMessage: messages.shift() as OpenMessage };
+    return {
+        core,
+        contentId: content.contentId,
+        driver,
+        messages,
+        openMessage: messages.shift() as OpenMessage,
+    };
 }
 
 test("resolves resource URLs in tags and leaves the book's text alone", async () => {
@@ -102,6 +110,16 @@ test('keeps the last reported position for reopening after a crash', async () =>
     driver.host.receiveMessage(LOCATION_MESSAGE);
 
     expect(driver.host.getLocator()).toEqual(LOCATOR);
+});
+
+test('reports no error for a segment that a restarted conversion has removed', async () => {
+    const { core, contentId, driver, messages } = await connectHost();
+    await removeConvertedOutput(core, contentId);
+
+    driver.host.receiveMessage(JSON.stringify({ type: 'segmentRequest', locators: [LOCATOR] }));
+
+    await driver.waitUntil(() => messages.length > 0);
+    expect(messages).toMatchObject([{ type: 'segments', batch: { segments: [] } }]);
 });
 
 test('reports a message that is not in the protocol as an error', async () => {

@@ -5,6 +5,7 @@ import {
     type PageMessage,
 } from '@webview/protocol/readerEvents';
 import type { Core } from '@/core/core';
+import { listChapterLengths } from '@/database/chapterTextRepository';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
 import { MAX_SEGMENT_LENGTH } from '@/domain/content';
 import { compareLocators, type Locator } from '@/domain/locator';
@@ -41,7 +42,7 @@ function listNearbyHighlights(
 /** Starts to read the first segment at once, while the page is still loading. */
 export function createReaderHost(core: Core, initialProps: ReaderHostProps): ReaderHost {
     const { contentId } = initialProps.content;
-    const loadSegments = createSegmentLoader(core, contentId);
+    const readSegments = createSegmentLoader(core, contentId);
     // Keeps batches in order, since a batch omits the stylesheets that an earlier one holds.
     const enqueue = createSerialQueue();
     let props = initialProps;
@@ -57,6 +58,17 @@ export function createReaderHost(core: Core, initialProps: ReaderHostProps): Rea
 
     function reportError(error: unknown): void {
         props.onError(error);
+    }
+
+    /** Gives no segments if a restarted conversion has removed them. The reader then remounts. */
+    async function loadSegments(locators: readonly Locator[]): Promise<SegmentBatch> {
+        try {
+            return await readSegments(locators);
+        } catch (error) {
+            const storedLengths = await listChapterLengths(core.contentDatabase, contentId);
+            if (storedLengths.length >= props.content.chapters.length) throw error;
+            return { segments: [], stylesheets: [] };
+        }
     }
 
     function send(message: AppMessage): void {
