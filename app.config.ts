@@ -7,7 +7,7 @@ import { WIDGET_NAME } from './src/platform/device/widgetName';
 const APPLICATION_ID = 'app.inkleaf.reader';
 const APP_GROUP_ID = `group.${APPLICATION_ID}`;
 const PAPER_COLOR = '#F5F0E6';
-/** The reader paints the spoken sentence with the CSS Custom Highlight API, which needs iOS 17.2. */
+/** The reader paints marks in wide tables with the CSS Custom Highlight API, which needs iOS 17.2. */
 const IOS_DEPLOYMENT_TARGET = '17.2';
 const WIDGET_LABEL = 'Continue reading';
 const WIDGET_DESCRIPTION = 'Open your book where you left off.';

@@ -10,6 +10,8 @@ export interface WebKitSession {
     /** Sends one W3C WebDriver command. `path` is relative to the session. */
     post<Value>(path: string, body: object): Promise<Value>;
     evaluate<Value>(expression: string): Promise<Value>;
+    /** Returns a PNG as base64. */
+    takeScreenshot(): Promise<string>;
     close(): Promise<void>;
 }
 
@@ -73,6 +75,7 @@ export async function startWebKit(
         post,
         evaluate: (expression) =>
             post('/execute/sync', { script: `return (${expression})`, args: [] }),
+        takeScreenshot: () => request('GET', `${sessionPath}/screenshot`),
         close: () => request<void>('DELETE', sessionPath).finally(stopDriver),
     };
 }

@@ -25,14 +25,15 @@ export const READ_VISIBLE_TEXT = `(() => {
     return text;
 })()`;
 
-/** Returns a script that evaluates to each run of text that the shapes of `color` cover. */
-function createShapeScript(color: string): string {
-    return `[...document.querySelectorAll('ink-stage path[data-color="${color}"]')].flatMap((path) => {
+/** Returns a script that evaluates to each run of text under `style`: a colour, `match` or `spoken`. */
+export function createHighlightScript(style: string): string {
+    return `[...document.querySelectorAll('ink-stage path[data-style="${style}"]')].flatMap((path) => {
         const origin = path.ownerSVGElement.getBoundingClientRect();
         const walker = document.createTreeWalker(path.closest('ink-section'), NodeFilter.SHOW_TEXT);
         const range = new Range();
         let text = '';
         while (walker.nextNode()) {
+            if (walker.currentNode.parentElement.closest('rt')) continue;
             for (const match of walker.currentNode.data.matchAll(/./gsu)) {
                 range.setStart(walker.currentNode, match.index);
                 range.setEnd(walker.currentNode, match.index + match[0].length);
@@ -46,21 +47,6 @@ function createShapeScript(color: string): string {
     })`;
 }
 
-/** Returns a script that evaluates to the texts painted in `name`: a colour, `match` or `spoken`. */
-export function createHighlightScript(name: string): string {
-    return `${createShapeScript(name)}.concat(${createRangeScript(name)})`;
-}
-
-/** Returns a script that evaluates to the text of each range of the CSS highlight `name`. */
-function createRangeScript(name: string): string {
-    return `[...CSS.highlights.get('${name}')].map((range) => {
-        const fragment = range.cloneContents();
-        fragment.querySelectorAll('rt').forEach((annotation) => annotation.remove());
-        fragment.querySelectorAll('img').forEach((image) => image.replaceWith('\\uFFFC'));
-        return fragment.textContent;
-    })`;
-}
-
 /** Returns a script that selects from the start of `firstWord` to the end of `lastWord`. */
 export function createSelectionScript(firstWord: string, lastWord: string): string {
     return `(() => {
@@ -71,6 +57,22 @@ export function createSelectionScript(firstWord: string, lastWord: string): stri
         };
         const [endNode, endOffset] = findWord('${lastWord}');
         getSelection().setBaseAndExtent(...findWord('${firstWord}'), endNode, endOffset + ${lastWord.length});
+    })()`;
+}
+
+/** Returns a script that selects between two offsets into the plain text of the sections on screen. */
+export function createOffsetSelectionScript(startOffset: number, endOffset: number): string {
+    return `(() => {
+        const walker = document.createTreeWalker(document.querySelector('ink-stage'));
+        const characters = [];
+        while (walker.nextNode()) {
+            const node = walker.currentNode;
+            if (node.localName === 'img') characters.push([node.parentNode, [...node.parentNode.childNodes].indexOf(node)]);
+            if (!(node instanceof Text) || node.parentElement.closest('rt')) continue;
+            for (let offset = 0; offset < node.length; offset++) characters.push([node, offset]);
+        }
+        const [endNode, lastOffset] = characters[${endOffset - 1}];
+        getSelection().setBaseAndExtent(...characters[${startOffset}], endNode, lastOffset + 1);
     })()`;
 }
 

@@ -2,7 +2,11 @@ import { expect } from '@playwright/test';
 import fc from 'fast-check';
 import { IMAGE_CHARACTER } from '@/domain/content';
 import { compareLocators } from '@/domain/locator';
-import { createHighlightScript, removeWhiteSpace } from './pageScripts';
+import {
+    createHighlightScript,
+    createOffsetSelectionScript,
+    removeWhiteSpace,
+} from './pageScripts';
 import { test } from './readerFixture';
 import { getChapterText, getRangeText, TEST_IMAGE, type TestBook } from './testContent';
 
@@ -153,6 +157,8 @@ test('a locator range maps to a DOM range and back exactly', async ({ page, open
     // The whole chapter fits on screen, where every selection is reported.
     await page.setViewportSize({ width: 800, height: 20_000 });
     const reader = await openReader(book);
+    const readMatchText = async () =>
+        removeWhiteSpace((await page.evaluate<string[]>(createHighlightScript('match'))).join(''));
     const offsetPair = fc.uniqueArray(fc.constantFrom(...boundaries), {
         minLength: 2,
         maxLength: 2,
@@ -163,25 +169,13 @@ test('a locator range maps to a DOM range and back exactly', async ({ page, open
             start: { chapterIndex: 0, offset: Math.min(...offsets) },
             end: { chapterIndex: 0, offset: Math.max(...offsets) },
         };
-        const expectedText = getRangeText(book, range);
-        fc.pre(expectedText.trim() !== '');
+        const expectedText = toCharacters(getRangeText(book, range));
+        fc.pre(expectedText !== '');
 
         reader.update({ searchMatch: range });
-        await reader.waitUntil(async () => {
-            const paintedTexts = await page.evaluate<string[]>(createHighlightScript('match'));
-            return paintedTexts.join('') === expectedText;
-        });
-        await page.evaluate(() => {
-            const ranges = [...CSS.highlights.get('match')!];
-            const [first, last] = [ranges[0]!, ranges.at(-1)!];
-            getSelection()!.setBaseAndExtent(
-                first.startContainer,
-                first.startOffset,
-                last.endContainer,
-                last.endOffset,
-            );
-        });
+        await page.evaluate(createOffsetSelectionScript(range.start.offset, range.end.offset));
 
+        await expect.poll(readMatchText, { intervals: [5] }).toBe(expectedText);
         await expect.poll(() => reader.selection?.range, { intervals: [5] }).toEqual(range);
     });
     await fc.assert(property, { seed: SEED, numRuns: 40, endOnFailure: true });

@@ -1,4 +1,4 @@
-import { BLOCK_SELECTOR, hasText, splitAt, splitAtPageStart, wrapText } from './pageBreaks';
+import { BLOCK_SELECTOR, hasText, splitAt, splitAtPageStart } from './pageBreaks';
 import type { OffsetRange, SectionText } from './sectionText';
 
 const WRAPPER_NAME = 'ink-text';
@@ -17,7 +17,10 @@ function hideNode(node: Node): void {
     if (node instanceof Element) {
         node.toggleAttribute(HIDDEN_ATTRIBUTE, true);
     } else if (node instanceof Text && !isSpaceAfterBlock(node)) {
-        hideNode(wrapText(node, WRAPPER_NAME));
+        const wrapper = document.createElement(WRAPPER_NAME);
+        node.replaceWith(wrapper);
+        wrapper.append(node);
+        hideNode(wrapper);
     }
 }
 

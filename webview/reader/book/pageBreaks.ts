@@ -9,14 +9,6 @@ export function hasText(node: Node): boolean {
     return /\S/.test(node.textContent!);
 }
 
-/** Puts `node` in a new `elementName` element, and returns that element. */
-export function wrapText(node: Text, elementName: string): Element {
-    const wrapper = document.createElement(elementName);
-    node.replaceWith(wrapper);
-    wrapper.append(node);
-    return wrapper;
-}
-
 /** Returns `offset`, or the start of the indentation between it and the previous line feed. */
 function findIndentStart({ text }: SectionText, offset: number): number {
     const lineStart = text.lastIndexOf('\n', offset - 1) + 1;
@@ -71,8 +63,4 @@ export function insertColumnBreak(text: SectionText, offset: number): void {
     const columnBreak = document.createElement('ink-break');
     columnBreak.setAttribute(BREAK_ATTRIBUTE, '');
     (splitAtPageStart(text, offset) as Text).before(columnBreak);
-    // WebKit paints no CSS custom highlight on text whose parent also holds a block.
-    for (const node of [...block.childNodes]) {
-        if (node instanceof Text && hasText(node)) wrapText(node, 'ink-inline');
-    }
 }

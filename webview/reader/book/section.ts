@@ -1,5 +1,5 @@
 import type { Segment } from '@/domain/content';
-import type { Locator, LocatorRange } from '@/domain/locator';
+import type { Locator } from '@/domain/locator';
 import { hideOutside, revealAll } from './excerpt';
 import { insertColumnBreak } from './pageBreaks';
 import { SectionText, type OffsetRange } from './sectionText';
@@ -111,13 +111,6 @@ export class Section {
         if (chapterIndex < this.segment.chapterIndex) return 0;
         if (chapterIndex > this.segment.chapterIndex) return length;
         return Math.min(length, Math.max(0, offset - this.segment.startOffset));
-    }
-
-    /** Returns the part of `range` that lies in this segment. */
-    createRange({ start, end }: LocatorRange): Range | null {
-        const startOffset = this.toOffset(start);
-        const endOffset = this.toOffset(end);
-        return startOffset < endOffset ? this.text.createRange(startOffset, endOffset) : null;
     }
 
     /** Returns the rectangle of the first character from `locator` on that takes up space. */

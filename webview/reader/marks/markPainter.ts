@@ -1,46 +1,36 @@
 import { compareLocators, type LocatorRange } from '@/domain/locator';
-import { HIGHLIGHT_COLORS } from '@/domain/marks';
 import type { PageHighlight } from '../../protocol/readerCommands';
 import type { Section } from '../book/section';
-import { findWideTable } from '../book/wideTables';
 import type { Navigator } from '../navigator';
-import { createNoteIndicator, drawShapes, listRects } from './highlightShapes';
+import { drawMarks, listRects, type Mark } from './markDrawing';
 
-type TransientName = 'spoken' | 'match';
+type TransientStyle = 'spoken' | 'match';
 
-interface PaintedHighlight {
-    readonly highlight: PageHighlight;
-    readonly textRanges: readonly Range[];
+interface HighlightMark extends Mark {
+    readonly id: string;
+}
+
+interface PaintedSection {
+    readonly highlights: readonly HighlightMark[];
+    eraseHighlights(): void;
+    eraseTransientMarks(): void;
 }
 
 // Reaches into the space between lines, and over the note indicator.
 const HIT_SLOP = 6;
 
-function registerHighlight(name: string): Highlight {
-    const highlight = new Highlight();
-    CSS.highlights.set(name, highlight);
-    return highlight;
+function listTextRanges(section: Section, { start, end }: LocatorRange): Range[] {
+    return section.text.listTextRanges(section.toOffset(start), section.toOffset(end));
 }
 
-function isInWideTable(range: Range): boolean {
-    return findWideTable(range.startContainer.parentElement) !== null;
-}
-
-function countCharacters({ textRanges }: PaintedHighlight): number {
+function countCharacters({ textRanges }: Mark): number {
     return textRanges.join('').length;
 }
 
-/**
- * Paints marks without changing the layout. The user's highlights are shapes over the text, because
- * Chromium repaints every range of the CSS Custom Highlight API on each frame of a drag. That API
- * paints the spoken sentence, the search match, and highlights in tables that pan.
- */
+/** Keeps the highlights, the spoken sentence and the search match drawn on the view's sections. */
 export class MarkPainter {
-    private readonly layers = new Map(
-        [...HIGHLIGHT_COLORS, 'spoken', 'match'].map((name) => [name, registerHighlight(name)]),
-    );
-    private readonly paintedSections = new Map<Section, PaintedHighlight[]>();
-    private readonly transientRanges = new Map<TransientName, LocatorRange | null>();
+    private readonly paintedSections = new Map<Section, PaintedSection>();
+    private readonly transientRanges = new Map<TransientStyle, LocatorRange | null>();
     private highlights: readonly PageHighlight[] = [];
 
     constructor(private readonly getNavigator: () => Navigator) {}
@@ -51,13 +41,11 @@ export class MarkPainter {
         this.paintSections();
     }
 
-    setTransientRange(name: TransientName, locatorRange: LocatorRange | null): void {
-        this.transientRanges.set(name, locatorRange);
-        const layer = this.layers.get(name)!;
-        layer.clear();
-        for (const section of this.getNavigator().view.listSections()) {
-            const range = locatorRange && section.createRange(locatorRange);
-            if (range) layer.add(range);
+    setTransientRange(style: TransientStyle, range: LocatorRange | null): void {
+        this.transientRanges.set(style, range);
+        for (const [section, painted] of this.paintedSections) {
+            painted.eraseTransientMarks();
+            painted.eraseTransientMarks = drawMarks(section, this.listTransientMarks(section));
         }
     }
 
@@ -70,7 +58,6 @@ export class MarkPainter {
         for (const section of sections) {
             if (!this.paintedSections.has(section)) this.paint(section);
         }
-        for (const [name, range] of this.transientRanges) this.setTransientRange(name, range);
     }
 
     /** Returns the shortest highlight at a point, so that one inside another can be reached. */
@@ -79,43 +66,42 @@ export class MarkPainter {
             Math.abs(x - rect.x - rect.width / 2) <= rect.width / 2 + HIT_SLOP &&
             Math.abs(y - rect.y - rect.height / 2) <= rect.height / 2 + HIT_SLOP;
         const [hit] = [...this.paintedSections.values()]
-            .flat()
+            .flatMap(({ highlights }) => highlights)
             .filter(({ textRanges }) => listRects(textRanges).some(containsPoint))
             .sort((first, second) => countCharacters(first) - countCharacters(second));
-        return hit ? { id: hit.highlight.id, rects: listRects(hit.textRanges) } : null;
+        return hit ? { id: hit.id, rects: listRects(hit.textRanges) } : null;
+    }
+
+    private listHighlightMarks(section: Section): HighlightMark[] {
+        return this.highlights.flatMap(({ id, range, color, hasNote }) => {
+            const textRanges = listTextRanges(section, range);
+            if (textRanges.length === 0) return [];
+            const endsHere =
+                compareLocators(range.end, section.toLocator(section.text.text.length)) <= 0;
+            return { id, style: color, textRanges, hasNoteIndicator: hasNote && endsHere };
+        });
+    }
+
+    private listTransientMarks(section: Section): Mark[] {
+        return [...this.transientRanges].flatMap(([style, range]) => {
+            const textRanges = range ? listTextRanges(section, range) : [];
+            return textRanges.length > 0 ? { style, textRanges, hasNoteIndicator: false } : [];
+        });
     }
 
     private paint(section: Section): void {
-        const painted = this.highlights.flatMap((highlight) => {
-            const { start, end } = highlight.range;
-            const textRanges = section.text.listTextRanges(
-                section.toOffset(start),
-                section.toOffset(end),
-            );
-            return textRanges.length > 0 ? [{ highlight, textRanges }] : [];
+        const highlights = this.listHighlightMarks(section);
+        this.paintedSections.set(section, {
+            highlights,
+            eraseHighlights: drawMarks(section, highlights),
+            eraseTransientMarks: drawMarks(section, this.listTransientMarks(section)),
         });
-        this.paintedSections.set(section, painted);
-        if (painted.length === 0) return section.markLayer.replaceChildren();
-
-        const shapes = painted.map(({ highlight: { color }, textRanges }) => {
-            for (const range of textRanges.filter(isInWideTable))
-                this.layers.get(color)!.add(range);
-            return { color, textRanges: textRanges.filter((range) => !isInWideTable(range)) };
-        });
-        const sectionEnd = section.toLocator(section.text.text.length);
-        const indicators = painted
-            .filter(
-                ({ highlight: { hasNote, range } }) =>
-                    hasNote && compareLocators(range.end, sectionEnd) <= 0,
-            )
-            .flatMap(({ textRanges }) => createNoteIndicator(section, textRanges) ?? []);
-        section.markLayer.replaceChildren(drawShapes(section, shapes), ...indicators);
     }
 
     private erase(section: Section): void {
-        for (const { highlight, textRanges } of this.paintedSections.get(section) ?? []) {
-            for (const range of textRanges) this.layers.get(highlight.color)!.delete(range);
-        }
+        const painted = this.paintedSections.get(section)!;
+        painted.eraseHighlights();
+        painted.eraseTransientMarks();
         this.paintedSections.delete(section);
     }
 }

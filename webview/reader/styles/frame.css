@@ -203,23 +203,26 @@ ink-scroller ink-wide-table {
 ink-marks,
 ink-marks > * {
     position: absolute;
-    top: 0;
-    left: 0;
+    inset: 0;
     pointer-events: none;
-    /* In vertical text, WebKit paints nothing that overflows these boxes. */
+    /* In vertical text that scrolls, WebKit paints only boxes that are horizontal and cover the text. */
     writing-mode: horizontal-tb;
 }
 
 /* Blending leaves the text's colour as it is, and shows over any background of the book's. */
 ink-marks > svg {
-    width: 1px;
-    height: 1px;
+    width: 100%;
+    height: 100%;
     overflow: visible;
     mix-blend-mode: multiply;
 }
 
 [data-dark]:root ink-section:not([data-fixed]) > ink-marks > svg {
     mix-blend-mode: lighten;
+}
+
+ink-marks [data-style='match'] {
+    stroke: var(--ink-link);
 }
 
 ink-note {

@@ -20,15 +20,17 @@ export function applyTheme(theme: PageSettings['theme']): void {
 
     // Hexadecimal alpha values that keep text above 4.5:1 on each theme.
     const alpha = isDark ? '4D' : '99';
-    const highlightRules = Object.entries(HIGHLIGHT_HEX_COLORS).map(
-        ([name, color]) => `::highlight(${name}) { background-color: ${color}${alpha} }
-            path[data-color='${name}'] { fill: ${color}${alpha} }`,
-    );
+    const markColors = [
+        ...Object.entries(HIGHLIGHT_HEX_COLORS).map(([name, color]) => [name, color + alpha]),
+        ['spoken', `${text}2B`],
+        ['match', `${link}40`],
+    ];
     // Browsers differ in how highlight pseudo-elements inherit variables, so these use none.
-    markStyle.textContent = `${highlightRules.join('')}
-        ::highlight(spoken) { background-color: ${text}2B }
-        ::highlight(match) { background-color: ${link}; color: ${page} }
-        ::selection { background-color: ${link}4D }`;
+    const markRules = markColors.map(
+        ([style, color]) => `::highlight(${style}) { background-color: ${color} }
+            ink-marks [data-style='${style}'] { fill: ${color} }`,
+    );
+    markStyle.textContent = `${markRules.join('')} ::selection { background-color: ${link}4D }`;
 }
 
 export function applyLayout(settings: PageSettings, geometry: PageGeometry): void {
