@@ -1,4 +1,5 @@
 // Renders the app with the phone's React Native, which refuses things that a browser accepts.
+import { addTestBook } from '@dev/testing/testBooks';
 import { addMarkableBook } from '@dev/testing/testMarks';
 import { listStringsOutsideText, renderApp } from '@dev/testing/renderApp';
 import { createTestCore } from '@dev/testing/testCore';
@@ -163,6 +164,17 @@ test('renders the listening bar', async () => {
 
     expect(await screen.findByRole('button', { name: i18n.t('speech:pause') })).toBeOnTheScreen();
     expect(listStringsOutsideText()).toEqual([]);
+});
+
+test('disables Listen while the book is being prepared', async () => {
+    const core = await createTestCore();
+    const book = await addTestBook(core);
+    await core.files.write(getBookFilePath(book.contentId, 'epub'), 'content');
+    const { navigateTo } = await renderApp(core.storageServices);
+
+    navigateTo('Reader', { bookId: book.id });
+
+    expect(await screen.findByRole('button', { name: i18n.t('reader:listen') })).toBeDisabled();
 });
 
 test('renders the selection menu', async () => {

@@ -205,7 +205,10 @@ ink-marks > * {
     position: absolute;
     inset: 0;
     pointer-events: none;
-    /* In vertical text that scrolls, WebKit paints only boxes that are horizontal and cover the text. */
+}
+
+/* In vertical text that scrolls, WebKit paints a shape only in a horizontal box that covers it. */
+ink-marks > * {
     writing-mode: horizontal-tb;
 }
 

@@ -31,6 +31,7 @@ export function useBottomBarLayout() {
 interface BottomBarProps {
     readonly scrubber: ReactNode;
     readonly isListening: boolean;
+    readonly canListen: boolean;
     onOpenContents(): void;
     onOpenMarks(): void;
     onOpenAppearance(): void;
@@ -69,6 +70,7 @@ export function BottomBar(props: BottomBarProps) {
                         icon={Headphones}
                         label={t('listen')}
                         color={props.isListening ? 'accent' : 'text'}
+                        disabled={!props.canListen}
                         onPress={props.onListen}
                     />
                 </Box>

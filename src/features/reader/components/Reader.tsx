@@ -138,6 +138,7 @@ export function Reader({ book, content, appearance, onAppearanceChange, onError 
                 content={content}
                 isRtl={isRightToLeft(book, content, appearance)}
                 areBarsVisible={areBarsVisible || isChapterPending}
+                isChapterPending={isChapterPending}
                 navigation={navigation}
                 marks={marks}
                 search={search}

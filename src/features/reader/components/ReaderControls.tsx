@@ -29,6 +29,8 @@ interface ReaderControlsProps {
     readonly content: BookContent;
     readonly isRtl: boolean;
     readonly areBarsVisible: boolean;
+    /** The chapter at the reading position has yet to convert. */
+    readonly isChapterPending: boolean;
     readonly navigation: ReaderNavigation;
     readonly marks: ReaderMarks;
     readonly search: BookSearch;
@@ -129,6 +131,7 @@ export function ReaderControls(props: ReaderControlsProps) {
                         )
                     }
                     isListening={listening.isActive}
+                    canListen={!props.isChapterPending}
                     onOpenContents={() => onOpenPanel('chapters')}
                     onOpenMarks={() => onOpenPanel(hasOnlyBookmarks ? 'bookmarks' : 'highlights')}
                     onOpenAppearance={() => onOpenPanel('appearance')}
