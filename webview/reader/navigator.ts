@@ -2,7 +2,7 @@ import { compareLocators, type Locator, type LocatorRange } from '@/domain/locat
 import { createSerialQueue } from '@/utils/serialQueue';
 import type { PageLocation } from '../protocol/readerEvents';
 import { sendToApp } from './appConnection';
-import { canStartPage } from './book/pageBreaks';
+import { canInsertBreak } from './book/pageBreaks';
 import type { BookLayout } from './layout/bookLayout';
 import { markBusy, waitForPaint } from './layout/idleScheduler';
 import { countPagesInIdleTime } from './layout/pageCounter';
@@ -89,7 +89,7 @@ export class Navigator {
         const section = this.view.listSections().find(({ index }) => index === segmentIndex);
         if (!section || section.segment.viewport) return null;
         const offset = section.toOffset(start);
-        return canStartPage(section.text, offset) ? { segmentIndex, offset } : null;
+        return canInsertBreak(section.text, offset) ? { segmentIndex, offset } : null;
     }
 
     private schedule(move: () => Promise<void>): void {

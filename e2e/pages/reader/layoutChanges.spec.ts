@@ -162,3 +162,18 @@ test('turning back while pages are counted gives the page counts of a fresh layo
         );
     await expect.poll(() => readEnds(content)).toEqual(await readEnds(expectedContent));
 });
+
+test('a change of font keeps a quotation at the top of the page', async ({ openReader }) => {
+    const quotation = '<blockquote><p>Salt on the road</p></blockquote>\n';
+    const book = {
+        chapters: [[createParagraphs('a', 1) + quotation + createParagraphs('b', 9)]],
+        css: 'body > p:first-child { padding-bottom: 33em }',
+    };
+    const reader = await openReader(book);
+    await reader.turnPage();
+
+    await reader.changeAppearance({ fontSize: 14 });
+
+    const { visibleRange } = await reader.waitForPageCount();
+    expect(getRangeText(book, visibleRange)).toMatch(/^Salt on the road/);
+});

@@ -44,22 +44,38 @@ function isInNormalFlow(element: Element): boolean {
     return isNormal && isInNormalFlow(element.parentElement!);
 }
 
+/** Whether `insertColumnBreak` can break at `offset`. The text must be in the document. */
+export function canInsertBreak(text: SectionText, offset: number): boolean {
+    const isInBlock = offset > 0 && offset < text.text.length && findBlock(text, offset) !== null;
+    return isInBlock && isInNormalFlow(text.findUnit(offset).node.parentElement!);
+}
+
 /**
- * Whether the text from `offset` on is laid out the same without the content before it, because it
- * starts inside a paragraph or directly after another. The text must be in the document.
+ * Whether a page that starts at `offset` without a forced break looks the same without the content
+ * before it, because it starts inside a paragraph or directly after another.
  */
 export function canStartPage(text: SectionText, offset: number): boolean {
-    const block = offset > 0 && offset < text.text.length && findBlock(text, offset);
-    if (!block || !isInNormalFlow(text.findUnit(offset).node.parentElement!)) return false;
+    if (!canInsertBreak(text, offset)) return false;
+    const block = findBlock(text, offset)!;
     const previous = block.previousElementSibling;
     const followsParagraph = previous?.localName === block.localName && hasText(previous);
     return followsParagraph || isInsideBlock(text, offset, block);
 }
 
-/** Makes a column start at `offset`, for which `canStartPage` holds. `text` goes stale. */
+/** Returns the outermost element that starts with `block`, whose text starts at `offset`. */
+function findOutermostStart(text: SectionText, offset: number, block: Element): Element {
+    const parent = block.parentElement!;
+    const startsParent = !block.previousElementSibling && !isInsideBlock(text, offset, parent);
+    return startsParent && parent.localName !== 'body'
+        ? findOutermostStart(text, offset, parent)
+        : block;
+}
+
+/** Makes a column start at `offset`, for which `canInsertBreak` holds. `text` goes stale. */
 export function insertColumnBreak(text: SectionText, offset: number): void {
     const block = findBlock(text, offset)!;
-    if (!isInsideBlock(text, offset, block)) return block.setAttribute(BREAK_ATTRIBUTE, '');
+    if (!isInsideBlock(text, offset, block))
+        return findOutermostStart(text, offset, block).setAttribute(BREAK_ATTRIBUTE, '');
     const columnBreak = document.createElement('ink-break');
     columnBreak.setAttribute(BREAK_ATTRIBUTE, '');
     (splitAtPageStart(text, offset) as Text).before(columnBreak);
