@@ -41,8 +41,8 @@ export function createFakeConverter(core: Core, afterConversion?: ConversionHook
                 const listing = paths.map((path) => ({ path, size: 1, supported: true }));
                 return { kind: 'archive', format: 'zip', entries: listing };
             }
-            await files.write(request.coverPath, 'cover');
-            return { kind: 'book', format: 'epub', metadata, hasCover: true };
+            if (request.coverPath) await files.write(request.coverPath, 'cover');
+            return { kind: 'book', format: 'epub', metadata, hasCover: Boolean(request.coverPath) };
         },
         async convertBook(request) {
             const { contentId } = request;

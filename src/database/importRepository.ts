@@ -44,6 +44,29 @@ export async function isContentReferenced(
     return row !== null;
 }
 
+export async function findBookWithoutCover(
+    executor: SqlExecutor,
+    contentId: string,
+): Promise<Book | null> {
+    const [book] = await selectBooks(
+        executor,
+        "WHERE contentId = ? AND coverPath IS NULL AND status = 'ready' AND deletedAt IS NULL",
+        [contentId],
+    );
+    return book ?? null;
+}
+
+export function setCoverPath(
+    executor: SqlExecutor,
+    contentId: string,
+    coverPath: string,
+): Promise<void> {
+    return executor.run('UPDATE books SET coverPath = ? WHERE contentId = ?', [
+        coverPath,
+        contentId,
+    ]);
+}
+
 /** Returns the most recently opened books first. */
 export function listStoredFiles(executor: SqlExecutor): Promise<StoredFile[]> {
     return executor.selectAll(

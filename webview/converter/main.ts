@@ -12,7 +12,7 @@ import { renderPages } from './jobs/renderPages';
 function runJob({ job, file }: RunCommand): Promise<unknown> {
     switch (job.kind) {
         case 'inspect':
-            return inspectFile(file);
+            return inspectFile(file, job);
         case 'convert':
             return convertBook(file, job);
         case 'extract':

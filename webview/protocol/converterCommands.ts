@@ -12,7 +12,7 @@ const inputFileSchema = z.object({
 });
 
 const jobSchema = z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('inspect') }),
+    z.object({ kind: z.literal('inspect'), readsCover: z.boolean() }),
     z.object({
         kind: z.literal('convert'),
         format: z.enum(BOOK_FORMATS),

@@ -55,8 +55,8 @@ export interface PageRenderRequest extends ConverterInput {
 
 /** The app's side of the converter page. Every method rejects with an `AppError`. */
 export interface Converter {
-    /** Detects the format, reads the metadata and writes any cover thumbnail to `coverPath`. */
-    inspectFile(request: ConverterInput & { readonly coverPath: string }): Promise<FileInspection>;
+    /** Detects the format, reads the metadata and writes any cover thumbnail to `coverPath`, if given. */
+    inspectFile(request: ConverterInput & { readonly coverPath?: string }): Promise<FileInspection>;
     /** Replaces the converted output of `contentId`, committing chapters as they convert. */
     convertBook(request: ConversionRequest): Promise<{ readonly searchable: boolean }>;
     extractArchiveEntries(request: ExtractionRequest): Promise<void>;

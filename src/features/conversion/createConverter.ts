@@ -70,12 +70,16 @@ export function createConverter(core: Core, services: ArchiveServices): HostedCo
     return {
         host: mount,
         async inspectFile(request) {
+            const { coverPath } = request;
             const inspection = inspectionSchema.parse(
-                await runShortJob(request, { kind: 'inspect' }),
+                await runShortJob(request, {
+                    kind: 'inspect',
+                    readsCover: coverPath !== undefined,
+                }),
             );
             if (inspection.kind === 'archive') return inspection;
             const { coverBase64, ...details } = inspection;
-            if (coverBase64) await writeCover(request.coverPath, coverBase64);
+            if (coverPath && coverBase64) await writeCover(coverPath, coverBase64);
             return { ...details, hasCover: Boolean(coverBase64) };
         },
         convertBook(request) {

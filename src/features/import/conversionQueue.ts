@@ -8,6 +8,7 @@ import { isContentReferenced } from '@/database/importRepository';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { Converter } from '@/features/conversion/converter';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
+import { COVER_DELAY_MS, createCoverWriter } from './deferredCover';
 import { runConversionJob } from './runConversionJob';
 
 /** How long a running job may continue once other work waits for the converter. */
@@ -29,6 +30,8 @@ export interface ConversionQueue {
     runJobFirst(contentId: string): Promise<void>;
     /** Runs `task`, which converts a file, before the jobs that nobody has requested. */
     runBeforeJobs<Result>(task: () => Promise<Result>): Promise<Result>;
+    /** Writes a deferred cover shortly. If that fails, the book's conversion job writes it. */
+    scheduleCover(contentId: string): void;
     subscribe(listener: (event: ConversionEvent) => void): Unsubscribe;
     waitUntilIdle(): Promise<void>;
 }
@@ -40,6 +43,7 @@ interface Waiter {
 
 export function createConversionQueue(core: Core, converter: Converter): ConversionQueue {
     const { libraryDatabase, clock } = core;
+    const writeCover = createCoverWriter(core, converter);
     const events = createEmitter<ConversionEvent>();
     /** By `contentId`. The last key is the newest request, which is the book on screen. */
     const waiters = new Map<string, Waiter[]>();
@@ -99,6 +103,7 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
                 signal: controller.signal,
                 onProgress: (fraction) => events.emit({ kind: 'progress', bookId, fraction }),
                 afterChapters: createReaderStartPause(contentId),
+                writeCover,
             });
             takeWaiters(contentId).forEach((waiter) => waiter.resolve());
         } catch (error) {
@@ -172,6 +177,11 @@ export function createConversionQueue(core: Core, converter: Converter): Convers
                 tasks.push(() => Promise.resolve().then(task).then(resolve, reject));
                 resume();
             }),
+        scheduleCover: (contentId) =>
+            void clock.schedule(
+                () => void writeCover(contentId).catch(console.warn),
+                COVER_DELAY_MS,
+            ),
         subscribe: events.subscribe,
         waitUntilIdle: async () => void (await worker),
     };

@@ -13,6 +13,7 @@ import { updateBookDetails } from '@/database/bookRepository';
 import { listHighlights } from '@/database/highlightRepository';
 import { AppError } from '@/domain/errors';
 import { MAX_FILE_SIZE } from '@/domain/formats';
+import { COVER_DELAY_MS } from './deferredCover';
 
 const BOOK = { metadata: { title: 'Salt', author: 'Quill' }, chapters: ['The sea had left.'] };
 const SOURCE_URL = 'https://example.org/works/1';
@@ -34,6 +35,22 @@ test('stores a ready book with its metadata, cover and text', async () => {
         searchable: true,
         coverPath: expect.any(String),
     });
+});
+
+test('gives an EPUB its cover without waiting for its conversion', async () => {
+    const core = await createTestCore();
+    const importer = await startImporter(core, () => new Promise(() => undefined));
+    const bookId = await importBook(core, importer, BOOK);
+    const coverCommit = new Promise<void>((resolve) =>
+        core.libraryDatabase.subscribe(async () => {
+            if ((await getBook(core, bookId)).coverPath) resolve();
+        }),
+    );
+
+    await core.clock.advance(COVER_DELAY_MS);
+
+    await coverCommit;
+    expect(await core.files.readText((await getBook(core, bookId)).coverPath!)).toBe('cover');
 });
 
 test('takes the title from the file name if the file declares none', async () => {

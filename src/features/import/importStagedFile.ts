@@ -4,6 +4,7 @@ import type { Book } from '@/domain/book';
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import { findFormatByFileName, isArchiveFormat } from '@/domain/formats';
 import type { FileInspection } from '@/features/conversion/converter';
+import { isCoverDeferred } from './deferredCover';
 import type { ImportContext } from './importContext';
 import type { ImportOutcome } from './importer';
 import { inspectFile, type BookInspection } from './inspectFile';
@@ -76,13 +77,21 @@ async function keepCorruptFile(
     return addBook(core, file, inspection, { errorCode });
 }
 
+async function inspectNewFile(context: ImportContext, file: StagedFile): Promise<FileInspection> {
+    const skipsCover = isCoverDeferred(file);
+    const inspection = await inspectFile(context, file, { skipsCover });
+    // A work can update a book in place, with no conversion job to write the cover after a kill.
+    const isWork = inspection.kind === 'book' && inspection.metadata.workId !== undefined;
+    return skipsCover && isWork ? inspectFile(context, file) : inspection;
+}
+
 async function importNewFile(
     context: ImportContext,
     file: StagedFile,
 ): Promise<BookOutcome | ArchiveInspection> {
     let inspection: FileInspection;
     try {
-        inspection = await inspectFile(context, file);
+        inspection = await inspectNewFile(context, file);
     } catch (error) {
         const errorCode = getErrorCode(error);
         const failedBookId = await keepCorruptFile(context, file, errorCode);
@@ -136,7 +145,11 @@ export async function importStagedFile(
     }
 
     const [original] = books;
-    if (!original) return importNewFile(context, file);
+    if (!original) {
+        const outcome = await importNewFile(context, file);
+        if (isCoverDeferred(file)) context.conversionQueue.scheduleCover(file.contentId);
+        return outcome;
+    }
     if (!(await confirmCopy(context, file, original))) {
         return { kind: 'duplicate', bookId: original.id };
     }

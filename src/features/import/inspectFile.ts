@@ -16,10 +16,12 @@ export function isPasswordError(error: unknown): boolean {
 export async function inspectFile(
     { converter, reportProgress, askUser }: ImportContext,
     { contentId, path, fileName }: Pick<StagedFile, 'contentId' | 'path' | 'fileName'>,
+    { skipsCover = false } = {},
 ): Promise<FileInspection> {
     let password = pdfPasswords.get(contentId);
+    const coverPath = skipsCover ? undefined : getCoverPath(contentId);
     for (;;) {
-        const request = { path, fileName, contentId, password, coverPath: getCoverPath(contentId) };
+        const request = { path, fileName, contentId, password, coverPath };
         try {
             reportProgress('inspecting');
             const inspection = await converter.inspectFile(request);

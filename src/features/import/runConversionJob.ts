@@ -27,7 +27,9 @@ const TRANSIENT_CODES: readonly ErrorCode[] = [
     'fileMissing',
 ];
 
-type JobOptions = Pick<ConversionRequest, 'signal' | 'onProgress' | 'afterChapters'>;
+interface JobOptions extends Pick<ConversionRequest, 'signal' | 'onProgress' | 'afterChapters'> {
+    writeCover(contentId: string): Promise<void>;
+}
 
 export function isTransientError(errorCode: ErrorCode): boolean {
     return TRANSIENT_CODES.includes(errorCode);
@@ -37,7 +39,7 @@ async function convertBook(
     core: Core,
     converter: Converter,
     job: ConversionJob,
-    options: JobOptions,
+    { writeCover, ...options }: JobOptions,
 ): Promise<void> {
     const { contentId, bookId, format, fileName } = job;
     if (!(await verifyBookFile(core, job))) {
@@ -51,6 +53,12 @@ async function convertBook(
         format,
         contentId,
     });
+    // Before the job is deleted, so that a kill cannot lose a deferred cover.
+    if (format === 'epub') {
+        await writeCover(contentId).catch((error: unknown) => {
+            if (isTransientError(getErrorCode(error))) throw error;
+        });
+    }
     const text = job.shouldReanchor && searchable ? await readBookText(core, contentId) : null;
     await core.libraryDatabase.runTransaction(async (transaction) => {
         if (!(await isContentReferenced(transaction, contentId))) {

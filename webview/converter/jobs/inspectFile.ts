@@ -1,4 +1,4 @@
-import type { InputFile } from '@webview/protocol/converterCommands';
+import type { InputFile, JobOfKind } from '@webview/protocol/converterCommands';
 import type { Inspection } from '@webview/protocol/converterEvents';
 import { isArchiveFormat } from '@/domain/formats';
 import type { BookMetadata } from '@/domain/metadata';
@@ -41,7 +41,10 @@ async function readCover(
     return { coverBase64, isCoverDamaged: Boolean(cover) && !coverBase64 };
 }
 
-export async function inspectFile(input: InputFile): Promise<Inspection> {
+export async function inspectFile(
+    input: InputFile,
+    { readsCover }: JobOfKind<'inspect'>,
+): Promise<Inspection> {
     const source = createOpenFile(await openStoredFile(input));
     let isKeptOpen = false;
     try {
@@ -57,7 +60,9 @@ export async function inspectFile(input: InputFile): Promise<Inspection> {
         isKeptOpen = true;
         await keepBookOpen(openedBook);
         const { book } = openedBook;
-        const coverState = await readCover(book);
+        const coverState = readsCover
+            ? await readCover(book)
+            : { coverBase64: null, isCoverDamaged: false };
         return { kind: 'book', format, metadata: cleanMetadata(book.metadata), ...coverState };
     } finally {
         if (!isKeptOpen) await source.close();
