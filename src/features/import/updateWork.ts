@@ -11,7 +11,6 @@ import {
     isSameText,
     sumTextLengths,
 } from '@/domain/reanchorUpdate';
-import { getTemporaryPath } from '@/domain/storagePaths';
 import { getFileDetails } from './bookFields';
 import type { ImportContext } from './importContext';
 import type { ImportOutcome } from './importer';
@@ -44,15 +43,13 @@ async function readPreviousText({ core, conversionQueue }: ImportContext, book: 
 
 /** Returns what the book's present file declares, or null if it cannot be read. */
 async function readDeclaredDetails(
-    { core, converter }: ImportContext,
+    { converter }: ImportContext,
     book: Book,
 ): Promise<FileDetails | null> {
     if (book.filePath === null) return null;
-    const coverPath = getTemporaryPath(core.createId());
     const inspection = await converter
-        .inspectFile({ path: book.filePath, fileName: book.fileName, coverPath })
+        .inspectFile({ path: book.filePath, fileName: book.fileName })
         .catch(() => null);
-    await core.files.remove(coverPath);
     return inspection?.kind === 'book' ? getFileDetails(book, inspection) : null;
 }
 
