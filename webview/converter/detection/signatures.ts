@@ -1,5 +1,6 @@
 import type { ArchiveFormat, BookFormat } from '@/domain/formats';
 import type { SourceFile } from '../sourceBook';
+import { toByteString } from '../text/byteString';
 
 /** `ole` is the container of old and of encrypted Office files. `binary` is any other non-text. */
 export type Signature = ArchiveFormat | BookFormat | 'ole' | 'binary';
@@ -23,7 +24,7 @@ const SIGNATURES: readonly [Signature, RegExp][] = [
 
 /** Returns the start of the file with one character for each byte. */
 export async function readHead(file: SourceFile): Promise<string> {
-    return String.fromCharCode(...(await file.readRange(0, HEAD_SIZE)));
+    return toByteString(await file.readRange(0, HEAD_SIZE));
 }
 
 export function findSignature(head: string): Signature | null {

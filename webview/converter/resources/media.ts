@@ -3,6 +3,7 @@ import { encodeBase64, toBytes } from '../files/writeFile';
 import { getSvgReference } from '../html/rewriteImages';
 import { resolveReference } from '../paths';
 import type { SourceContent, SourceData } from '../sourceBook';
+import { toByteString } from '../text/byteString';
 
 const FILE_TYPES = [
     { extension: 'jpg', mediaType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
@@ -31,7 +32,7 @@ export interface Media {
 export async function identifyMedia(data: SourceData | null | undefined): Promise<Media | null> {
     if (!data) return null;
     const bytes = await toBytes(data);
-    const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_SIZE));
+    const head = toByteString(bytes.subarray(0, SIGNATURE_SIZE));
     const type = FILE_TYPES.find(({ signature }) => signature.test(head));
     return type ? { bytes, extension: type.extension, mediaType: type.mediaType } : null;
 }
