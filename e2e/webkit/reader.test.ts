@@ -86,20 +86,30 @@ for (const presentation of [{}, { direction: 'rtl' }, { writingMode: 'vertical' 
     });
 }
 
-test('keeps the top of the page through a change of font, and reopens there', async () => {
+async function changeFontMidChapter() {
     const book = createProseBook([2], 30);
     const content = await storeTestBook(core, book);
     const reader = await openReader(content, { initialLocator: { chapterIndex: 0, offset: 4000 } });
     const { locator } = await reader.turnPage();
-
     const { visibleRange } = await reader.changeAppearance({ fontSize: 23 });
-
-    const expectedText = removeWhiteSpace(getRangeText(book, visibleRange));
-    assert.deepEqual(visibleRange.start, locator);
     await reader.waitForPageCount();
+    const expectedText = removeWhiteSpace(getRangeText(book, visibleRange));
+    return { content, locator, visibleRange, expectedText };
+}
+
+test('keeps the top of the page through a change of font', async () => {
+    const { locator, visibleRange, expectedText } = await changeFontMidChapter();
+
+    assert.deepEqual(visibleRange.start, locator);
     assert.equal(await readVisibleText(), expectedText);
+});
+
+test('reopens at the page that a change of font gave', async () => {
+    const { content, locator, expectedText } = await changeFontMidChapter();
     await disconnect?.();
+
     await openReader(content, { initialLocator: locator, appearance: { fontSize: 23 } });
+
     assert.equal(await readVisibleText(), expectedText);
 });
 
