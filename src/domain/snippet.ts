@@ -11,9 +11,11 @@ const CONTEXT_AFTER_LENGTH = 64;
 /** A cut inside a longer word stays where it is, as in a script without spaces. */
 const MAX_DROPPED_WORD_LENGTH = 20;
 
+/** Most contexts have none of this, and one test is quicker than the replacements. */
+const FLATTENABLE_PATTERN = new RegExp(`[^\\S ]|[\\u00AD${IMAGE_CHARACTER}]| {2}`);
 /** Any spacing but a single space, which is most of it and needs no replacement. */
 const SPACING_PATTERN = new RegExp(`[\\s${IMAGE_CHARACTER}]{2,}|[^\\S ]|${IMAGE_CHARACTER}`, 'g');
-const UNPUNCTUATED_LINE_END_PATTERN = /([^\s.,:;!?…'"’”»)—。」\uFFFC])\n+(?=.)/g;
+const UNPUNCTUATED_LINE_END_PATTERN = /\n(?<=[^\s.,:;!?…'"’”»)—。」\uFFFC]\n)\n*(?=.)/g;
 
 /** Returns stored text as one line, without its line feeds, image characters and soft hyphens. */
 export function flattenText(text: string): string {
@@ -22,9 +24,8 @@ export function flattenText(text: string): string {
 
 /** Like `flattenText`, with a separator after a line that has no closing punctuation, such as a heading. */
 export function flattenContext(text: string): string {
-    return flattenText(
-        text.includes('\n') ? text.replace(UNPUNCTUATED_LINE_END_PATTERN, '$1 · ') : text,
-    );
+    if (!FLATTENABLE_PATTERN.test(text)) return text;
+    return flattenText(text.replace(UNPUNCTUATED_LINE_END_PATTERN, ' · '));
 }
 
 function dropFirstWord(line: string): string {
