@@ -1,6 +1,6 @@
 import { addTestBookWithText } from '@dev/testing/testBooks';
 import { createTestCore } from '@dev/testing/testCore';
-import { listTextChunks, readQuote, readText } from './textChunkRepository';
+import { listChunksWithContext, listTextChunks, readQuote, readText } from './textChunkRepository';
 
 const CHAPTER_TEXT = Array.from(
     { length: 400 },
@@ -43,4 +43,27 @@ test('lists the chunks of one book only', async () => {
     const chunks = await listTextChunks(core.contentDatabase, contentId, 1, 10);
 
     expect(chunks.map((chunk) => chunk.text)).toEqual(['Second.']);
+});
+
+test('gives a chunk the adjoining text as its context', async () => {
+    const core = await createTestCore();
+    const { contentId } = await addTestBookWithText(core, [CHAPTER_TEXT]);
+
+    const [chunk] = await listChunksWithContext(core.contentDatabase, contentId, [1], 30);
+
+    const { startOffset, before, text, after } = chunk!;
+    expect(before + text + after).toBe(
+        CHAPTER_TEXT.slice(startOffset - 30, startOffset + text.length + 30),
+    );
+});
+
+test('takes no context from another chapter', async () => {
+    const core = await createTestCore();
+    const { contentId } = await addTestBookWithText(core, ['Before.', 'One two.', 'After.']);
+
+    const chunks = await listChunksWithContext(core.contentDatabase, contentId, [1], 2);
+
+    expect(chunks).toEqual([
+        { chapterIndex: 1, startOffset: 0, before: '', text: 'One two.', after: '' },
+    ]);
 });

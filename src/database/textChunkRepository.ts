@@ -8,6 +8,8 @@ import { insertRows } from './sql';
 export const CHUNK_ID_STRIDE = 2 ** 20;
 
 const QUOTE_CONTEXT_LENGTH = 32;
+/** In UTF-8, for one UTF-16 code unit. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 const CHUNK_COLUMNS = `id % ${CHUNK_ID_STRIDE} AS chunkNo, chapterIndex, startOffset, sentenceOffsets, text`;
 
@@ -51,20 +53,42 @@ export async function listTextChunks(
     return rows.map(toTextChunk);
 }
 
-/** Returns the chunks of `chunkNos` in reading order, with the neighbours of any under `minLength`. */
-export function listChunkTexts(
+export interface ChunkWithContext extends Pick<TextChunk, 'chapterIndex' | 'startOffset' | 'text'> {
+    /** The adjoining text of the previous and the next chunk in the chapter. */
+    readonly before: string;
+    readonly after: string;
+}
+
+/**
+ * Returns the chunks of `chunkNos` in reading order, with `contextLength` characters on each side.
+ * A neighbour that may be too short to give that many is returned too, with its own context.
+ */
+export function listChunksWithContext(
     executor: SqlExecutor,
     contentId: string,
     chunkNos: readonly number[],
-    minLength: number,
-): Promise<Pick<TextChunk, 'chapterIndex' | 'startOffset' | 'text'>[]> {
+    contextLength: number,
+): Promise<ChunkWithContext[]> {
+    // `octet_length`, unlike `length`, does not read the text.
     return executor.selectAll(
-        `WITH requested AS (SELECT ${BOOK_NUMBER_SQL} * ${CHUNK_ID_STRIDE} + value AS id FROM json_each(?) WHERE value >= 0),
-              short AS (SELECT id FROM text_chunks WHERE id IN requested AND length(text) < ?)
-         SELECT chapterIndex, startOffset, text FROM text_chunks
-         WHERE id IN (SELECT id FROM requested UNION ALL SELECT id - 1 FROM short UNION ALL SELECT id + 1 FROM short)
-         ORDER BY id`,
-        [contentId, JSON.stringify(chunkNos), minLength],
+        `WITH requested AS (SELECT ${BOOK_NUMBER_SQL} * ${CHUNK_ID_STRIDE} + value AS id FROM json_each(?)),
+              short AS (SELECT id FROM text_chunks
+                        WHERE id IN (SELECT id - 1 FROM requested UNION ALL SELECT id + 1 FROM requested)
+                          AND octet_length(text) < ?)
+         SELECT chunk.chapterIndex, chunk.startOffset, chunk.text,
+                ifnull(substr(previous.text, -?), '') AS before, ifnull(substr(next.text, 1, ?), '') AS after
+         FROM text_chunks AS chunk
+         LEFT JOIN text_chunks AS previous ON previous.id = chunk.id - 1 AND previous.chapterIndex = chunk.chapterIndex
+         LEFT JOIN text_chunks AS next ON next.id = chunk.id + 1 AND next.chapterIndex = chunk.chapterIndex
+         WHERE chunk.id IN (SELECT id FROM requested UNION ALL SELECT id FROM short)
+         ORDER BY chunk.id`,
+        [
+            contentId,
+            JSON.stringify(chunkNos),
+            contextLength * MAX_BYTES_PER_CODE_UNIT,
+            contextLength,
+            contextLength,
+        ],
     );
 }
 

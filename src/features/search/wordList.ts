@@ -6,8 +6,8 @@ import { toIndexText } from './indexText';
 /** A shorter book is read whole in about the same time, and a longer one's list is too large to build. */
 const MIN_CHUNK_COUNT = 100;
 const MAX_CHUNK_COUNT = 5000;
-/** With their neighbours, more chunks than this are half of the book. */
-const MAX_CHUNK_FRACTION = 1 / 6;
+/** More chunks than this take about as long to read one by one as the whole book does. */
+const MAX_CHUNK_FRACTION = 1 / 4;
 /** Short enough to lie within one chunk and its overlap with the next. */
 const MAX_PROBE_LENGTH = 20;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;

@@ -1,6 +1,6 @@
 import { listChapterLengths, readChapterTexts } from '@/database/chapterTextRepository';
 import type { SqlExecutor } from '@/database/database';
-import { listChunkTexts } from '@/database/textChunkRepository';
+import { listChunksWithContext } from '@/database/textChunkRepository';
 import { findWordList } from '@/database/wordListRepository';
 import { findCandidateChunkNos } from '@/features/search/wordList';
 
@@ -8,14 +8,22 @@ import { findCandidateChunkNos } from '@/features/search/wordList';
 const BATCH_LENGTH = 400_000;
 /** About one batch. More candidate chunks than this are read as whole chapters. */
 const MAX_CANDIDATE_CHUNK_COUNT = 200;
-/** A match and its snippet can run through a shorter chunk, into the one beyond it. */
-const MIN_NEIGHBOR_LENGTH = 400;
+/** How far a match and its snippet can run into the text on either side of a candidate chunk. */
+const CONTEXT_LENGTH = 400;
 
 /** Consecutive text of one chapter. */
 export interface Passage {
     readonly chapterIndex: number;
     readonly startOffset: number;
     readonly text: string;
+}
+
+/** Returns one passage with the text of both, or null if `second` starts after `first` ends. */
+function mergePassages(first: Passage | undefined, second: Passage): Passage | null {
+    if (first?.chapterIndex !== second.chapterIndex) return null;
+    const overlapLength = first.startOffset + first.text.length - second.startOffset;
+    if (overlapLength < 0) return null;
+    return { ...first, text: first.text + second.text.slice(overlapLength) };
 }
 
 /** Returns the text around each possible match of `query`, or null if all of the book must be read. */
@@ -27,18 +35,17 @@ export async function readCandidatePassages(
     const wordList = await findWordList(executor, contentId);
     const chunkNos = wordList && findCandidateChunkNos(wordList, query);
     if (!chunkNos || chunkNos.size > MAX_CANDIDATE_CHUNK_COUNT) return null;
-    // A match and its snippet can run into the chunks on either side.
-    const withNeighbors = [...chunkNos].flatMap((chunkNo) => [chunkNo - 1, chunkNo, chunkNo + 1]);
-    const chunks = await listChunkTexts(executor, contentId, withNeighbors, MIN_NEIGHBOR_LENGTH);
+    const chunks = await listChunksWithContext(executor, contentId, [...chunkNos], CONTEXT_LENGTH);
     const passages: Passage[] = [];
-    for (const chunk of chunks) {
-        const last = passages.at(-1);
-        const continuesLast =
-            last?.chapterIndex === chunk.chapterIndex &&
-            last.startOffset + last.text.length === chunk.startOffset;
-        if (continuesLast)
-            passages[passages.length - 1] = { ...last, text: last.text + chunk.text };
-        else passages.push(chunk);
+    for (const { chapterIndex, startOffset, before, text, after } of chunks) {
+        const passage = {
+            chapterIndex,
+            startOffset: startOffset - before.length,
+            text: before + text + after,
+        };
+        const merged = mergePassages(passages.at(-1), passage);
+        if (merged) passages[passages.length - 1] = merged;
+        else passages.push(passage);
     }
     return passages;
 }
