@@ -62,7 +62,7 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
             onSectionsChange: (changedSection) => painter.paintSections(changedSection),
             onMove(moveCause) {
                 if (moveCause !== 'layout') zoom.reset();
-                selection.report();
+                selection.handleMove();
             },
             onMeasure() {
                 const measurements = layout.pagination.serialize();
@@ -92,11 +92,12 @@ export function openReaderSession(book: OpenMessage): ReaderSession {
         navigator = createNavigator(locator, pendingCause ?? 'layout');
     }
 
-    if (book.language) document.documentElement.lang = book.language;
-    applyTheme(settings.theme);
     segments.setOutline(book.outline);
     addBatch(book.batch);
+    // Before the styles change, since reading the viewport's size recalculates them.
     let navigator = createNavigator(book.locator, 'layout');
+    if (book.language) document.documentElement.lang = book.language;
+    applyTheme(settings.theme);
     painter.setHighlights(book.highlights);
 
     listenForGestures(

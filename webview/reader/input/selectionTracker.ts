@@ -36,8 +36,12 @@ export class SelectionTracker {
         getSelection()?.removeAllRanges();
     }
 
+    handleMove(): void {
+        if (this.range) this.report();
+    }
+
     /** Sends the selection with its rectangle on the current page. One that is off screen ends. */
-    report(): void {
+    private report(): void {
         const selection = getSelection();
         const domRange =
             selection?.rangeCount && !selection.isCollapsed ? selection.getRangeAt(0) : null;

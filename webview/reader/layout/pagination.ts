@@ -152,11 +152,13 @@ export class Pagination {
     /** Returns the pages of the flows before segment `endIndex`, or null if any is unmeasured. */
     countPagesBefore(endIndex: number): number | null {
         let pageCount = 0;
+        let flowKey = this.getFlowKey(0);
         for (let index = 0; index < endIndex; index++) {
             const end = this.ends[index];
             if (!end) return null;
-            const endsFlow = this.getFlowKey(index + 1) !== this.getFlowKey(index);
-            if (endsFlow) pageCount += this.countPages(end);
+            const nextFlowKey = this.getFlowKey(index + 1);
+            if (nextFlowKey !== flowKey) pageCount += this.countPages(end);
+            flowKey = nextFlowKey;
         }
         return pageCount;
     }

@@ -1,6 +1,6 @@
 // Marks are shapes over the text. With the CSS Custom Highlight API, Chromium repaints every range on
 // each frame of a drag, and WebKit paints none on text whose parent also holds blocks.
-import { HIGHLIGHT_COLORS, type HighlightColor } from '@/domain/marks';
+import type { HighlightColor } from '@/domain/marks';
 import type { Section } from '../book/section';
 import { findWideTable } from '../book/wideTables';
 
@@ -15,9 +15,11 @@ export interface Mark {
     readonly hasNoteIndicator: boolean;
 }
 
-// A shape would stay behind when a table pans, so text in such a table does use that API.
-for (const style of [...HIGHLIGHT_COLORS, 'spoken', 'match'])
-    CSS.highlights.set(style, new Highlight());
+/** A shape would stay behind when a table pans, so text in such a table does use that API. */
+function getHighlightLayer(style: MarkStyle): Highlight {
+    if (!CSS.highlights.has(style)) CSS.highlights.set(style, new Highlight());
+    return CSS.highlights.get(style)!;
+}
 
 function isInWideTable(range: Range): boolean {
     return findWideTable(range.startContainer.parentElement) !== null;
@@ -81,7 +83,7 @@ export function drawMarks(section: Section, marks: readonly Mark[]): () => void 
     const tableRanges = marks.flatMap(({ style, textRanges }) =>
         textRanges
             .filter(isInWideTable)
-            .map((range) => ({ layer: CSS.highlights.get(style)!, range })),
+            .map((range) => ({ layer: getHighlightLayer(style), range })),
     );
     for (const { layer, range } of tableRanges) layer.add(range);
 
