@@ -48,7 +48,7 @@ export class BookStyles {
         for (const { stylesheetIndex, css } of stylesheets) this.sources.set(stylesheetIndex, css);
     }
 
-    /** Call this just before `section` is put in the document. */
+    /** Call this in the task that puts `section` in the document. */
     applyTo({ segment, body }: Section): void {
         this.activate(segment.stylesheetIndexes);
         for (const { style } of body.querySelectorAll<HTMLElement>('[style*=text-align]')) {

@@ -50,14 +50,17 @@ export class BookLayout {
     ): Promise<Section> {
         const segment = await this.guard(this.segments.load(index));
         const section = new Section(index, segment, imageLoading);
-        this.styles.applyTo(section);
         attach(section);
         const { body, excerpt } = section;
         const excerptText = excerpt
             ? section.text.text.slice(excerpt.start, excerpt.end)
             : undefined;
-        if (!segment.viewport)
-            await this.guard(loadFacesFor(this.settings.fontFamily, body, excerptText));
+        // Started first, so that the faces load while the book's styles are parsed.
+        const faceLoads = segment.viewport
+            ? Promise.resolve()
+            : loadFacesFor(this.settings.fontFamily, body, excerptText);
+        this.styles.applyTo(section);
+        await this.guard(faceLoads);
         await this.guard(Promise.allSettled(listLayoutFontLoads(section.flow)));
         if (!segment.viewport && !this.geometry.isVertical) wrapWideTables(section.body);
         return section;

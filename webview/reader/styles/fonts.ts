@@ -4,6 +4,12 @@ import { HIDDEN_SELECTOR } from '../book/excerpt';
 const ITALIC_SELECTOR = ':is(i, em, cite)';
 const BOLD_SELECTOR = ':is(b, strong, th, h1, h2, h3, h4, h5, h6)';
 
+/** The blocks that the other faces cover: extended Latin, Greek, Cyrillic and currency signs. */
+const OTHER_SUBSET_PATTERN = /[\u0100-\u052F\u1C80-\u1FFF\u20A0-\u2116\u2C60-\u2DFF\uA640-\uA7FF]/;
+
+/** The faces of a font that cover Western European text, or all the rest. */
+export type FontSubset = 'latin' | 'other';
+
 /** The prefix keeps a book's own `@font-face` rules from replacing a bundled font. */
 export function getFontName(fontFamily: FontFamily): string {
     return `inkleaf-${fontFamily}`;
@@ -14,10 +20,14 @@ export function getFontStack(fontFamily: FontFamily): string {
     return `${getFontName(fontFamily)}, ${isSerif ? 'serif' : 'sans-serif'}`;
 }
 
-/** The rules of each font wait in a template, so that only the fonts in use are parsed. */
-function declareFontFaces(fontFamily: FontFamily): void {
+export function getTemplateId(fontFamily: FontFamily, subset: FontSubset): string {
+    return `${getFontName(fontFamily)}-${subset}`;
+}
+
+/** The rules wait in templates, since each declared face delays the first page, even if unused. */
+function declareFaces(fontFamily: FontFamily, subset: FontSubset): void {
     const template = document.head.querySelector<HTMLTemplateElement>(
-        `#${getFontName(fontFamily)}`,
+        `#${getTemplateId(fontFamily, subset)}`,
     );
     template?.replaceWith(template.content);
 }
@@ -27,7 +37,7 @@ async function loadFaces(
     fontFamily: FontFamily,
     samples: Record<string, string | undefined>,
 ): Promise<void> {
-    declareFontFaces(fontFamily);
+    declareFaces(fontFamily, 'latin');
     const loads = Object.entries(samples).flatMap(([style, text]) => {
         if (!text) return [];
         const font = `${style} 1em ${getFontName(fontFamily)}`;
@@ -36,6 +46,11 @@ async function loadFaces(
         return document.fonts.check(font, characters) ? [] : document.fonts.load(font, characters);
     });
     await Promise.allSettled(loads);
+}
+
+/** Loads the Latin faces of running text. */
+export function loadTextFaces(fontFamily: FontFamily): Promise<void> {
+    return loadFaces(fontFamily, { normal: 'a', italic: 'a' });
 }
 
 /** Loads the Latin faces that most pages use. */
@@ -52,6 +67,8 @@ export function loadFacesFor(
     root: Element,
     excerptText?: string,
 ): Promise<void> {
+    if (excerptText === undefined || OTHER_SUBSET_PATTERN.test(excerptText))
+        declareFaces(fontFamily, 'other');
     const filter = excerptText === undefined ? '' : `:not(${HIDDEN_SELECTOR})`;
     return loadFaces(fontFamily, {
         normal: excerptText ?? root.textContent,
