@@ -35,6 +35,19 @@ test.each([
     expect(await findMatchedTexts(text, query)).toEqual(expectedTexts);
 });
 
+test.each([
+    ['мой', 'Мой дом, мои книги', 'Мой'],
+    ['мои', 'Мой дом, мои книги', 'мои'],
+    ['かぎ', 'かき、かぎ', 'かぎ'],
+    ['かき', 'かき、かぎ', 'かき'],
+    ['사랑', '사라, 사랑', '사랑'],
+    ['사라', '사라, 사랑', '사라'],
+])('finds %s, and no other letter, in decomposed text', async (query, text, expectedText) => {
+    expect(await findMatchedTexts(text.normalize('NFD'), query)).toEqual([
+        expectedText.normalize('NFD'),
+    ]);
+});
+
 test.each(['a', ' a ', '\u00AD\u00AD'])('finds nothing for the short query %j', async (query) => {
     expect(await findMatchedTexts('a banana', query)).toEqual([]);
 });

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { createMatchFinder, createSearchPattern } from './searchPattern';
 
 /** Few enough characters that matches are frequent, adjacent and overlapping. */
-const characterArbitrary = fc.constantFrom(..."aAáæeEsSßfiﬁvV. …\n’'猫🌊\u00AD\u2060\u0301\u05B8");
+const characterArbitrary = fc.constantFrom(
+    ..."aAáæeEsSßfiﬁvV. …\n’'猫🌊ий\u0306\u00AD\u2060\u0301\u05B8",
+);
 
 function findWithPattern(text: string, query: string): number[][] {
     const pattern = createSearchPattern(query);

@@ -5,6 +5,9 @@ const TOKEN_PATTERN = /\s+|\.\.\.|[ao]e|ss|f[il]|./gu;
 /** The rarest in English first. The order affects only the speed of a search. */
 const CHARACTERS_BY_RARITY = 'zqjxkvbpgyfwcmuldrhsnioate ';
 
+/** Marks that can make another letter: the breve of й, kana voicing, and Hangul final consonants. */
+const LETTER_FORMING_MARKS = ['\u0306', '\u3099\u309A', '\u11A8-\u11C2'];
+
 /** Returns the first match in `text` that starts at or after `minOffset`. */
 type MatchFinder = (text: string, minOffset: number) => { start: number; end: number } | null;
 
@@ -16,9 +19,22 @@ function createCharacterClass(character: string): string {
     return `[${members.replace(/[\\\]^-]/g, '\\$&')}]`;
 }
 
+/** Matches `character` whether the text stores it composed or decomposed. */
+function createCharacterSource(character: string): string {
+    const parts = [...character.normalize('NFD')];
+    const composed = createCharacterClass(character);
+    const source =
+        parts.length > 1 ? `(?:${composed}|${parts.map(createCharacterClass).join('')})` : composed;
+    const letterMarks = LETTER_FORMING_MARKS.filter((marks) => {
+        const folded = foldText(character + marks.charAt(0));
+        return folded.length === 1 && folded !== character;
+    });
+    return letterMarks.length > 0 ? `${source}(?![${letterMarks.join('')}])` : source;
+}
+
 function createTokenSource(token: string): string {
     if (token.trim() === '') return '\\s+';
-    const source = [...token].map(createCharacterClass).join(`${IGNORED_CLASS}*`);
+    const source = [...token].map(createCharacterSource).join(`${IGNORED_CLASS}*`);
     return token in LIGATURES ? `(?:${source}|[${LIGATURES[token]}])` : source;
 }
 
