@@ -38,6 +38,24 @@ test('the left edge turns forward in a right-to-left book', async ({ page, openR
     expect(location.locator).toEqual(end);
 });
 
+test.describe('on a touch screen', () => {
+    test.use({ hasTouch: true });
+
+    test('an edge tap ignores a link that is sliding past', async ({ page, openReader }) => {
+        const link = `<a data-target="0">${'Contents '.repeat(1500)}</a>`;
+        const reader = await openReader({ chapters: [[`<p>${link}</p>`]] });
+        const session = await page.context().newCDPSession(page);
+        await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
+        await reader.turnPage();
+        await page.evaluate(() => (document.getAnimations()[0]!.currentTime = 30));
+
+        await page.touchscreen.tap(385, 390);
+
+        await expect.poll(() => reader.location.pageNumber).toBe(3);
+        expect(reader.links).toEqual([]);
+    });
+});
+
 test('a centre tap is reported', async ({ page, openReader }) => {
     const reader = await openReader(createProseBook([1]));
 

@@ -63,6 +63,8 @@ export function listenForGestures(
             gesture.kind = 'zoom';
         }
         if (!event.isPrimary || event.button !== 0) return;
+        // Ends a turn's slide, so that a tap does not hit a link that is passing under it.
+        getNavigator().view.drag(null);
         gesture = {
             start: event,
             previous: event,
