@@ -17,8 +17,10 @@ export interface Mark {
 
 /** A shape would stay behind when a table pans, so text in such a table does use that API. */
 function getHighlightLayer(style: MarkStyle): Highlight {
-    if (!CSS.highlights.has(style)) CSS.highlights.set(style, new Highlight());
-    return CSS.highlights.get(style)!;
+    const layer = CSS.highlights.get(style) ?? new Highlight();
+    layer.priority = style === 'match' || style === 'spoken' ? 1 : 0;
+    CSS.highlights.set(style, layer);
+    return layer;
 }
 
 function isInWideTable(range: Range): boolean {
