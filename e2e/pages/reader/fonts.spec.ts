@@ -18,6 +18,7 @@ for (const [name, html] of [
     ['Cyrillic text', PARAGRAPHS.replaceAll('tide', 'прилив')],
     ['Greek italics', PARAGRAPHS.replaceAll('tide', '<i>θάλασσα</i>')],
     ['Polish letters', PARAGRAPHS.replaceAll('tide', 'żółć')],
+    ['a dagger', PARAGRAPHS.replaceAll('tide', 'tide†')],
     ['bold words', PARAGRAPHS.replaceAll('tide', '<b>tide</b>')],
 ] as const) {
     test(`the first frame shows ${name} in its final font`, async ({ page, openReader }) => {

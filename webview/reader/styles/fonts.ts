@@ -4,8 +4,9 @@ import { HIDDEN_SELECTOR } from '../book/excerpt';
 const ITALIC_SELECTOR = ':is(i, em, cite)';
 const BOLD_SELECTOR = ':is(b, strong, th, h1, h2, h3, h4, h5, h6)';
 
-/** The blocks that the other faces cover: extended Latin, Greek, Cyrillic and currency signs. */
-const OTHER_SUBSET_PATTERN = /[\u0100-\u052F\u1C80-\u1FFF\u20A0-\u2116\u2C60-\u2DFF\uA640-\uA7FF]/;
+/** What the other faces cover: extended Latin, Greek, Cyrillic, the dagger and currency signs. */
+const OTHER_SUBSET_PATTERN =
+    /[\u0100-\u052F\u1C80-\u1FFF\u2020\u20A0-\u2116\u2C60-\u2DFF\uA640-\uA7FF]/;
 
 /** The faces of a font that cover Western European text, or all the rest. */
 export type FontSubset = 'latin' | 'other';
