@@ -62,19 +62,26 @@ export async function selectBooks(
     return rows.map(toBook);
 }
 
+/** Like `selectBooks`, for the first book. Returns null if there is none. */
+export async function selectBook(
+    executor: SqlExecutor,
+    clauses: string,
+    parameters?: readonly SqlParameter[],
+): Promise<Book | null> {
+    return (await selectBooks(executor, clauses, parameters))[0] ?? null;
+}
+
 /** Returns null for an unknown or deleted book. */
-export async function findBook(executor: SqlExecutor, bookId: string): Promise<Book | null> {
-    const [book] = await selectBooks(executor, 'WHERE id = ? AND deletedAt IS NULL', [bookId]);
-    return book ?? null;
+export function findBook(executor: SqlExecutor, bookId: string): Promise<Book | null> {
+    return selectBook(executor, 'WHERE id = ? AND deletedAt IS NULL', [bookId]);
 }
 
 /** Returns the book that the Continue card and the widget show. */
-export async function findLastOpenedBook(executor: SqlExecutor): Promise<Book | null> {
-    const [book] = await selectBooks(
+export function findLastOpenedBook(executor: SqlExecutor): Promise<Book | null> {
+    return selectBook(
         executor,
         `WHERE lastOpenedAt IS NOT NULL AND deletedAt IS NULL AND status = 'ready' ORDER BY lastOpenedAt DESC LIMIT 1`,
     );
-    return book ?? null;
 }
 
 /** Returns the books that have, or once had, a highlight or a bookmark. */

@@ -1,6 +1,6 @@
 import type { Book, BookStatus } from '@/domain/book';
 import type { BookFormat } from '@/domain/formats';
-import { selectBooks } from './bookRepository';
+import { selectBook, selectBooks } from './bookRepository';
 import type { SqlExecutor } from './database';
 
 /** A book that refers to a file on this device. */
@@ -21,16 +21,12 @@ export function listBooksByFileHash(executor: SqlExecutor, fileHash: string): Pr
 }
 
 /** Returns the book that a new version of the work replaces, which is never a kept copy. */
-export async function findUpdatableBook(
-    executor: SqlExecutor,
-    workId: string,
-): Promise<Book | null> {
-    const [book] = await selectBooks(
+export function findUpdatableBook(executor: SqlExecutor, workId: string): Promise<Book | null> {
+    return selectBook(
         executor,
         'WHERE workId = ? AND deletedAt IS NULL AND NOT isCopy ORDER BY addedAt LIMIT 1',
         [workId],
     );
-    return book ?? null;
 }
 
 export async function isContentReferenced(
@@ -44,16 +40,15 @@ export async function isContentReferenced(
     return row !== null;
 }
 
-export async function findBookWithoutCover(
+export function findBookWithoutCover(
     executor: SqlExecutor,
     contentId: string,
 ): Promise<Book | null> {
-    const [book] = await selectBooks(
+    return selectBook(
         executor,
         "WHERE contentId = ? AND coverPath IS NULL AND status = 'ready' AND deletedAt IS NULL",
         [contentId],
     );
-    return book ?? null;
 }
 
 export function setCoverPath(
