@@ -29,6 +29,13 @@ export async function releaseFrames(page: Page): Promise<void> {
     await expect(page.locator('[data-deferred]')).toHaveCount(0);
 }
 
+/** Releases the held frames, and checks that the complete layout looks as the first one did. */
+export async function expectFirstFrameToBeFinal(page: Page): Promise<void> {
+    const firstScreenshot = await page.screenshot();
+    await releaseFrames(page);
+    expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
+}
+
 export async function readMeasurements(core: Core, { contentId }: BookContent): Promise<string> {
     return (await listPageCounts(core.contentDatabase, contentId)).at(-1)?.measurements ?? '';
 }

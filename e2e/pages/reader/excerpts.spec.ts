@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { listPageCounts, savePageCounts } from '@/database/pageCountRepository';
-import { BOOK, holdFrames, LOCATOR, releaseFrames, waitForPageStarts } from './excerptSupport';
+import {
+    BOOK,
+    expectFirstFrameToBeFinal,
+    holdFrames,
+    LOCATOR,
+    waitForPageStarts,
+} from './excerptSupport';
 import { test } from './readerFixture';
 import { createParagraphs, storeTestBook, TEST_IMAGE, type TestBook } from './testContent';
 
@@ -23,11 +29,9 @@ for (const [name, width] of [
         for (const { locator, visibleRange, pageNumber } of pages) {
             const reader = await openReader(content, { initialLocator: locator });
             await expect(page.getByText('c0s0p0 ')).toBeHidden();
-            const firstScreenshot = await page.screenshot();
-            await releaseFrames(page);
 
+            await expectFirstFrameToBeFinal(page);
             expect(reader.locations).toMatchObject([{ visibleRange, pageNumber }]);
-            expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
         }
     });
 }
@@ -95,10 +99,8 @@ for (const [name, book] of Object.entries(UNUSUAL_BOOKS)) {
             null,
             { polling: 5 },
         );
-        const firstScreenshot = await page.screenshot();
-        await releaseFrames(page);
 
-        expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
+        await expectFirstFrameToBeFinal(page);
     });
 }
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { holdFrames, LOCATOR, releaseFrames } from './excerptSupport';
+import { expectFirstFrameToBeFinal, holdFrames, LOCATOR, releaseFrames } from './excerptSupport';
 import { test } from './readerFixture';
 import { createParagraphs } from './testContent';
 
@@ -25,10 +25,8 @@ for (const [name, html] of [
         await holdFrames(page);
 
         await openReader({ chapters: [[html]] }, { initialLocator: LOCATOR });
-        const firstScreenshot = await page.screenshot();
-        await releaseFrames(page);
 
-        expect(firstScreenshot.equals(await page.screenshot())).toBe(true);
+        await expectFirstFrameToBeFinal(page);
     });
 }
 
